@@ -1,0 +1,31 @@
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dist/"],
+};
+
+/** The screens, run as each phone platform would. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/**/*.test.tsx"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  transformIgnorePatterns: [
+    "/node_modules/(?!(.*react-native|expo|@expo|@rn-primitives|@gorhom|standard-navigation|uuid))",
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      transform: { "\\.m?[jt]s$": "<rootDir>/tests/support/esbuild-transform.js" },
+      transformIgnorePatterns: ["/node_modules/(?!jose/)"],
+    },
+    phone("android"),
+    phone("ios"),
+  ],
+};
