@@ -1,0 +1,33 @@
+import type { Grammar, WordPart } from "@/domain/wire/content";
+import type { DictionaryEntry } from "../dictionary/entry";
+
+/** One way to read a word of a text. */
+export interface Candidate {
+  entry: DictionaryEntry;
+  /** The whole word, prefixes included, with complete nikud. */
+  nikud: string;
+  /** The whole word in standard full spelling. */
+  plain: string;
+  translit: string;
+  grammar: Grammar;
+  /** Each prefix with its English. */
+  prefixes: WordPart[];
+  /** The word without its prefixes, with nikud. */
+  stem: string;
+}
+
+export interface AnalyzedWord {
+  surface: string;
+  /** Each word's before + surface + after, joined, is the cleaned sentence. */
+  before: string;
+  after: string;
+  script: "hebrew" | "latin" | "digits";
+  /** The best candidate's, or else what the nikud alone gives. */
+  plain: string;
+  translit?: string;
+  /** Best first. */
+  candidates: Candidate[];
+  /** Whether publishing takes the first candidate without asking. */
+  sure: boolean;
+  expression?: DictionaryEntry;
+}

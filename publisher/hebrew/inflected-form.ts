@@ -1,0 +1,12 @@
+import type { Grammar } from "@/domain/wire/content";
+
+/** One form of an entry, without prefixes. */
+export interface InflectedForm {
+  /** Complete nikud in pointed spelling, in NFC. A kamatz katan that only grammar reveals is U+05C7. */
+  nikud: string;
+  /** Full vowels after the stressed one: 0 in כָּתַב and לוּחַ, 1 in כָּתַבְתִּי and סֵפֶר. Shva, hataf and furtive patah don't count. */
+  vowelsAfterStress: number;
+  grammar: Grammar;
+  /** Recognised in a text, but never shown in a table: a variant, a pausal or a literary form. */
+  secondary?: boolean;
+}
