@@ -1,0 +1,86 @@
+import { closeSync, mkdirSync, openSync } from "node:fs";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import Sqlite from "better-sqlite3";
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+  sql,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from "kysely";
+import type { Connection, Tables } from "./tables";
+
+export const DATABASE_FILE = "hebrew-learning.db";
+const BUSY_TIMEOUT_MS = 5000;
+const CACHED_STATEMENTS = 200;
+
+/** A writer takes the lock at once: SQLite will not wait for a lock that is asked for after a read. */
+class EagerLockDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === "read only" ? "begin" : "begin immediate"),
+    );
+  }
+}
+
+/** Kysely prepares every query afresh, which costs more than running most of ours. */
+function withStatementCache(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? database.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+/** Changing the journal ignores the busy timeout, so two processes that start together must take turns. */
+async function switchToWal(database: Sqlite.Database): Promise<void> {
+  const deadline = Date.now() + BUSY_TIMEOUT_MS;
+  for (;;) {
+    try {
+      database.pragma("journal_mode = wal");
+      return;
+    } catch (error) {
+      if ((error as { code?: string }).code !== "SQLITE_BUSY" || Date.now() > deadline) throw error;
+      await sleep(20);
+    }
+  }
+}
+
+/** The file holds password hashes and the signing secret, so only its owner may read it. */
+function createPrivately(file: string): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  try {
+    // Never open a file that exists: closing it would drop this process's SQLite locks on it.
+    closeSync(openSync(file, "wx", 0o600));
+  } catch (error) {
+    if ((error as { code?: string }).code !== "EEXIST") throw error;
+  }
+}
+
+export async function connectSqlite(dataDir: string, durable: boolean): Promise<Connection> {
+  const file = path.join(dataDir, DATABASE_FILE);
+  createPrivately(file);
+  const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  await switchToWal(database);
+  database.pragma(`synchronous = ${durable ? "full" : "off"}`);
+  database.pragma("secure_delete = on");
+
+  const config = { database: withStatementCache(database) };
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new EagerLockDriver(config) });
+  const db = new Kysely<Tables>({ dialect });
+  return {
+    engine: "sqlite",
+    db,
+    copyTo: async (target) => void (await sql`vacuum into ${target}`.execute(db)),
+    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+  };
+}
