@@ -55,6 +55,10 @@ export const syncReplySchema = z.object({
   changes: z.array(syncOpSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
+  restarted: z
+    .boolean()
+    .optional()
+    .describe("The server has lost the cursor's history, as after a restore: send every row held again"),
   progress: z.number().min(0).max(1).optional().describe("The share of the learner's history reached so far"),
 });
 

@@ -33,7 +33,7 @@ export function connectPostgres(databaseUrl: string): Connection {
     connectionString: databaseUrl,
     types: parsers,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: QUERY_TIMEOUT_MS,
     // A process that freezes must not hold a learner's lock against the others.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,

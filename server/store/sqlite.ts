@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
+import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
@@ -10,7 +10,6 @@ import {
   sql,
   type DatabaseConnection,
   type SqliteDatabase,
-  type TransactionSettings,
 } from "kysely";
 import type { Connection, Tables } from "./tables";
 
@@ -20,10 +19,17 @@ const CACHED_STATEMENTS = 200;
 
 /** A writer takes the lock at once: SQLite will not wait for a lock that is asked for after a read. */
 class EagerLockDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(settings?.accessMode === "read only" ? "begin" : "begin immediate"),
-    );
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database: withStatementCache(database) });
+  }
+
+  /** On a full disk SQLite has rolled back already, and trying again would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
   }
 }
 
@@ -66,16 +72,19 @@ function createPrivately(file: string): void {
   }
 }
 
-export async function connectSqlite(dataDir: string, durable: boolean): Promise<Connection> {
+export async function connectSqlite(
+  dataDir: string,
+  { durable, mustExist }: { durable: boolean; mustExist: boolean },
+): Promise<Connection> {
   const file = path.join(dataDir, DATABASE_FILE);
+  if (mustExist && !existsSync(file)) throw new Error("there is none. Set DATA_DIR to the server's data folder.");
   createPrivately(file);
   const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   await switchToWal(database);
   database.pragma(`synchronous = ${durable ? "full" : "off"}`);
   database.pragma("secure_delete = on");
 
-  const config = { database: withStatementCache(database) };
-  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new EagerLockDriver(config) });
+  const dialect = Object.assign(new SqliteDialect({ database }), { createDriver: () => new EagerLockDriver(database) });
   const db = new Kysely<Tables>({ dialect });
   return {
     engine: "sqlite",

@@ -1,0 +1,25 @@
+import type { AttemptLimits } from "./store/password-attempts";
+
+export interface Lifetimes {
+  accessSeconds: number;
+  /** Counted from a session's last refresh. */
+  refreshSeconds: number;
+}
+
+export interface RateLimits {
+  /** Calls a minute from one address to each of the /auth routes. A whole school may share an address. */
+  authPerMinute: number;
+  wrongPasswords: AttemptLimits;
+}
+
+export const LIFETIMES: Lifetimes = { accessSeconds: 15 * 60, refreshSeconds: 180 * 24 * 60 * 60 };
+
+export const RATE_LIMITS: RateLimits = {
+  authPerMinute: 300,
+  wrongPasswords: { fromOneAddress: 10, fromAllAddresses: 100, windowSeconds: 15 * 60 },
+};
+
+export const BODY_BYTES = 8 * 1024;
+/** Room for a full batch of saved words, each with the longest sentence that can be published. */
+export const SYNC_BODY_BYTES = 8 * 1024 * 1024;
+export const REQUEST_TIMEOUT_MS = 60_000;
