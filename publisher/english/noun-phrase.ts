@@ -1,0 +1,48 @@
+import pluralize from "pluralize";
+import type { Grammar } from "@/domain/wire/content";
+import { englishPronoun } from "./pronouns";
+
+/** The word before the first preposition is the one that counts: chiefs of staff, mothers-in-law. */
+const HEAD_NOUN = /[a-z]+(?=[ -](?:of|in|for|to|on|at|with|by|from|after|between|against|per|who|that)[ -]|$)/i;
+const CANNOT_COUNT = /^(the|being|one|this|that) | (and|or) |[/.]|[ -](up|out|off|down|over|in|on|by|away|back)$/;
+
+const FEMININE: Record<string, string> = {
+  boy: "girl",
+  man: "woman",
+  king: "queen",
+  prince: "princess",
+  son: "daughter",
+  grandson: "granddaughter",
+  brother: "sister",
+  uncle: "aunt",
+  nephew: "niece",
+  waiter: "waitress",
+  actor: "actress",
+  hero: "heroine",
+  widower: "widow",
+};
+
+function feminineOf(noun: string): string | undefined {
+  const feminine = noun.replace(HEAD_NOUN, (head) =>
+    Object.hasOwn(FEMININE, head) ? (FEMININE[head] ?? head) : head.replace(/(?<!hu|ger|ro)man$/i, "woman"),
+  );
+  return feminine === noun ? undefined : feminine;
+}
+
+function pluralOf(noun: string): string | undefined {
+  return CANNOT_COUNT.test(noun) ? undefined : noun.replace(HEAD_NOUN, (head) => pluralize.plural(head));
+}
+
+/** Inflects a phrase such as "head teacher". The definition of a noun that is only plural is already as it should be. */
+export function inflectNounPhrase(singular: string, grammar: Grammar, isOnlyPlural: boolean): string | undefined {
+  const { gender, number, construct, suffix } = grammar;
+  const bare = singular.replace(/^an? /, "");
+  const feminine = gender === "f" ? feminineOf(bare) : undefined;
+  const noun = feminine ?? bare;
+  const counted = (number === "pl" || number === "dual") && !isOnlyPlural ? pluralOf(noun) : noun;
+  if (counted === undefined) return undefined;
+  const marked = gender === "f" && feminine === undefined ? `${counted} (f.)` : counted;
+  if (number === "dual") return `two ${marked}`;
+  if (suffix) return `${englishPronoun(suffix).possessive} ${marked.replace(/^the /, "")}`;
+  return construct && !marked.endsWith(" of") ? `${marked} of` : marked;
+}

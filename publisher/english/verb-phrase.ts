@@ -1,0 +1,45 @@
+import gerunds from "english-verbs-gerunds/dist/gerunds.json";
+import { getConjugation, mergeVerbsData } from "english-verbs-helper";
+import irregulars from "english-verbs-irregular/dist/verbs.json";
+import type { Grammar } from "@/domain/wire/content";
+import { englishPronoun } from "./pronouns";
+
+const VERBS = mergeVerbsData(irregulars, gerunds);
+
+/** The library knows that "stop" doubles its last letter in "stopping", but not in "stopped". */
+for (const [verb, [past, , gerund]] of Object.entries(VERBS)) {
+  const doubled = gerund?.slice(0, -"ing".length);
+  if (past === null && doubled?.length === verb.length + 1 && doubled.startsWith(verb)) {
+    VERBS[verb] = [`${doubled}ed`, `${doubled}ed`, gerund ?? null];
+  }
+}
+
+/** A second verb would need inflecting too, and a modal or a leading adverb cannot be inflected. */
+const CANNOT_INFLECT =
+  /^(can|may|must|should|not|never)\b|^(?!(re|ap|com|im|multi|sup)p?ly|fly|rely|rally|bully)\w+ly |\/|^\S+ (and|or) /;
+
+function subjectOf(grammar: Grammar): string {
+  const { person, gender, number } = grammar;
+  if (person === "2") return `(you, ${number === "pl" ? "pl." : `${gender}.`}) `;
+  // A third person singular nearly always has its subject in the sentence, where it is as often "it" as "he" or "she".
+  return person === "1" || (person === "3" && number === "pl") ? `${englishPronoun(grammar).subject} ` : "";
+}
+
+/** Inflects a phrase such as "to defend oneself". */
+export function inflectVerbPhrase(infinitive: string, grammar: Grammar): string | undefined {
+  const { tense } = grammar;
+  if (!infinitive.startsWith("to ") || tense === undefined) return undefined;
+  if (tense === "infinitive") return infinitive;
+  const phrase = infinitive.slice("to ".length);
+  if (CANNOT_INFLECT.test(phrase)) return undefined;
+
+  const { reflexive, possessive, agreement } = englishPronoun(grammar);
+  const personal = phrase.replace(/\boneself\b/g, reflexive).replace(/\bone's\b/g, possessive);
+  if (tense === "imperative") return `${personal}!`;
+  if (tense === "future") return `${subjectOf(grammar)}will ${personal}`;
+
+  const inflected = personal.replace(/^\S+/, (verb) =>
+    getConjugation(VERBS, verb, tense === "past" ? "SIMPLE_PAST" : "SIMPLE_PRESENT", agreement, {}),
+  );
+  return grammar.construct ? `those who ${inflected}` : subjectOf(grammar) + inflected;
+}
