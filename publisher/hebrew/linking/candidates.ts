@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from "node:util";
+import type { Grammar, WordPart } from "@/domain/wire/content";
+import type { DictionaryEntry } from "../../dictionary/entry";
+import type { Candidate } from "../analysis";
+
+export interface Weighed {
+  candidate: Candidate;
+  probability: number;
+}
+
+/** A reading with less than this share of its entry's best is not worth a question. */
+const LIVE_SHARE = 0.05;
+
+function groupBy<Key>(items: readonly Weighed[], keyOf: (candidate: Candidate) => Key): Weighed[][] {
+  const groups = new Map<Key, Weighed[]>();
+  for (const item of items) groups.set(keyOf(item.candidate), [...(groups.get(keyOf(item.candidate)) ?? []), item]);
+  return [...groups.values()].sort((a, b) => total(b) - total(a));
+}
+
+const total = (group: readonly Weighed[]): number => group.reduce((sum, { probability }) => sum + probability, 0);
+
+function sharedGrammar(first: Grammar, others: readonly Grammar[]): Grammar {
+  const isShared = (key: keyof Grammar) => others.every((other) => isDeepStrictEqual(other[key], first[key]));
+  const keys = Object.keys(first) as (keyof Grammar)[];
+  return Object.fromEntries(keys.filter(isShared).map((key) => [key, first[key]]));
+}
+
+/** בַּחֲדָרִים is both "in rooms" and "in the rooms". */
+function sharedPrefixes(first: readonly WordPart[], others: readonly WordPart[][]): WordPart[] {
+  return first.map((part, at) => {
+    const glosses = new Set([part.gloss, ...others.map((parts) => parts[at]?.gloss)]);
+    const bare = part.gloss.replace(/ the$/, "");
+    return glosses.has(bare) && glosses.has(`${bare} the`) ? { ...part, gloss: `${bare} (the)` } : part;
+  });
+}
+
+function live(group: readonly Weighed[]): Candidate[] {
+  const best = Math.max(...group.map(({ probability }) => probability));
+  return group
+    .filter(({ probability }) => probability >= best * LIVE_SHARE)
+    .sort((a, b) => b.probability - a.probability)
+    .map(({ candidate }) => candidate);
+}
+
+function merge(group: readonly Weighed[]): Candidate[] {
+  const [first, ...others] = live(group);
+  if (!first) return [];
+  if (others.length === 0) return [first];
+  const grammar = sharedGrammar(
+    first.grammar,
+    others.map((other) => other.grammar),
+  );
+  return [
+    {
+      ...first,
+      grammar,
+      prefixes: sharedPrefixes(
+        first.prefixes,
+        others.map((other) => other.prefixes),
+      ),
+    },
+  ];
+}
+
+/**
+ * One candidate for each entry and each way of saying it, best first. Readings that sound alike become one, with
+ * only the grammar that they share.
+ */
+export function rankCandidates(weighed: readonly Weighed[]): { candidates: Candidate[]; confidence: number } {
+  const byEntry = groupBy<DictionaryEntry>(weighed, ({ entry }) => entry);
+  const candidates = byEntry.flatMap((readings) => {
+    const bySound = groupBy(readings, ({ translit }) => translit);
+    const best = total(bySound[0] ?? []);
+    return bySound.filter((group) => total(group) >= best * LIVE_SHARE).flatMap(merge);
+  });
+  return { candidates, confidence: total(byEntry[0] ?? []) };
+}

@@ -1,0 +1,116 @@
+import type { DictionaryEntry } from "../../dictionary/entry";
+import type { AnalyzedWord } from "../analysis";
+import { transliterate } from "../sounds";
+import { fullSpelling } from "../spelling";
+import { tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
+import { rankCandidates } from "./candidates";
+import { createExpressionFinder, type Slot } from "./expressions";
+import { weighInContext, type Option } from "./lattice";
+import { createLexicon } from "./lexicon";
+import { findPrefixEntries, readLonePrefix } from "./lone-prefix";
+import { bestFitting, findReadings, parseTyped } from "./readings";
+import { writeReading } from "./write-reading";
+
+export interface Analyzer {
+  analyze(sentence: string): AnalyzedWord[];
+}
+
+interface WordInClause extends Slot {
+  word: Word;
+  expression?: DictionaryEntry;
+}
+
+/** How probable the best entry must be, against its rivals and against the word being in no entry at all. */
+const SURE = 0.93;
+/** Readings this much less likely than the best can't be saved by their neighbours. */
+const HOPELESS = 12;
+const PAUSE = /[.,;:!?…()[\]–—/]|\s-\s/;
+
+function splitAtPauses(words: readonly Word[]): Word[][] {
+  const clauses: Word[][] = [];
+  words.forEach((word, at) => {
+    const previous = words[at - 1];
+    if (!previous || PAUSE.test(previous.after + word.before)) clauses.push([]);
+    clauses.at(-1)?.push(word);
+  });
+  return clauses;
+}
+
+/** A word that the dictionary lacks may look like one it has; the more that was typed, the less likely that is. */
+function optionsFor({ word, typed, readings, expression }: WordInClause): Option[] {
+  if (word.script === "digits") return [{ value: "digits", cost: 0 }];
+  const limit = (readings[0]?.cost ?? 0) + HOPELESS;
+  const options: Option[] = readings.filter(({ cost }) => cost < limit).map((value) => ({ value, cost: value.cost }));
+  if (expression) return options;
+  const cost = 10.5 + 1.2 * Math.min(typed.letters.length, 12) + (typed.fullyPointed ? 9 : 0);
+  return [...options, { value: "unknown", cost }];
+}
+
+function withoutEntry(word: Word, { typed }: Slot): AnalyzedWord {
+  const translit = typed.vowelled ? transliterate(word.surface) : undefined;
+  return { ...word, plain: fullSpelling(word.surface), translit, candidates: [], sure: false };
+}
+
+export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
+  const lexicon = createLexicon(entries);
+  const findExpression = createExpressionFinder(entries);
+  const prefixEntries = findPrefixEntries(entries);
+  const known = new Map<string, Slot>();
+
+  function read(word: Word, isBeforePause: boolean): WordInClause {
+    let slot = known.get(word.surface);
+    if (!slot) {
+      const typed = parseTyped(word.script === "hebrew" ? withHebrewPunctuation(word.surface) : "");
+      slot = { typed, readings: findReadings(typed, lexicon) };
+      known.set(word.surface, slot);
+    }
+    return { word, typed: slot.typed, readings: bestFitting(slot.readings, isBeforePause) };
+  }
+
+  function markExpressions(clause: WordInClause[]): void {
+    for (let start = 0; start < clause.length; start++) {
+      const match = findExpression(clause, start);
+      if (!match) continue;
+      match.readings.forEach((readings, at) => {
+        const slot = clause[start + at];
+        if (slot) clause[start + at] = { ...slot, readings, expression: match.expression };
+      });
+      start += match.readings.length - 1;
+    }
+  }
+
+  function settle(slot: WordInClause, options: readonly Option[], probabilities: readonly number[]): AnalyzedWord {
+    const { word, typed, readings, expression } = slot;
+    const standsApart = typed.letters.length === 1 || /^(?:[־-]|$)/.test(word.after);
+    if (word.script === "hebrew" && standsApart && (readings.length === 0 || isBeforeNonWord.has(word))) {
+      const prefix = readLonePrefix(word.surface, typed, prefixEntries);
+      if (prefix) return { ...word, ...prefix };
+    }
+    const weighed = options.flatMap(({ value }, at) =>
+      typeof value === "string"
+        ? []
+        : [{ candidate: writeReading(value, word.surface, typed), probability: probabilities[at] ?? 0 }],
+    );
+    const { candidates, confidence } = rankCandidates(weighed);
+    const [best] = candidates;
+    const isContradicted = (readings[0]?.slips ?? 0) > 0;
+    if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
+    return { ...word, plain: best.plain, translit: best.translit, candidates, sure: confidence >= SURE, expression };
+  }
+
+  const isBeforeNonWord = new WeakSet<Word>();
+
+  function analyzeClause(words: readonly Word[]): AnalyzedWord[] {
+    words.forEach((word, at) => {
+      const next = words[at + 1];
+      if (next && (next.script !== "hebrew" || (word.after === "" && next.before !== ""))) isBeforeNonWord.add(word);
+    });
+    const clause = words.map((word, at) => read(word, at === words.length - 1));
+    markExpressions(clause);
+    const columns = clause.map(optionsFor);
+    const probabilities = weighInContext(columns);
+    return clause.map((slot, at) => settle(slot, columns[at] ?? [], probabilities[at] ?? []));
+  }
+
+  return { analyze: (sentence) => splitAtPauses(tokenize(sentence)).flatMap(analyzeClause) };
+}

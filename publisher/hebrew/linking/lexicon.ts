@@ -1,0 +1,101 @@
+import type { DictionaryEntry } from "../../dictionary/entry";
+import type { InflectedForm } from "../inflected-form";
+import { inflect } from "../inflection";
+import { medialForm, parseLetters } from "../letters";
+import { WORD_BREAK } from "../words/tokenize";
+import { hasNikud } from "../words/units";
+import { shapeOf, type Shape } from "./shape";
+
+export interface Listing {
+  shape: Shape;
+  /** A spelling that the entry lists without nikud, such as אמנם for אומנם. */
+  spelledAs?: string;
+}
+
+export interface Lexicon {
+  /** The forms that have these consonants, whatever their vowels and vowel letters. */
+  lookUp(letters: string): Listing[];
+}
+
+const toMedial = (letters: string): string => letters.replace(/[ךםןףץ]/g, medialForm);
+
+/** A word's letters without those that full spelling adds. */
+export const skeletonOf = (word: string): string => toMedial(word.replace(/[^א-הז-טך-ת״]/g, ""));
+
+/** Without the letters that inflection adds, drops or doubles, all forms of a word are nearly alike. */
+const coreOf = (skeleton: string): string => skeleton.replace(/[אהנת״]/g, "").replace(/(.)\1+/g, "$1");
+
+/** The cores that an entry may have if this is one of its forms: ל and מ may open it, and כ and ם may end it. */
+function possibleCores(skeleton: string): Set<string> {
+  const fronts = [skeleton, skeleton.replace(/^[למ]/, "")];
+  return new Set(fronts.flatMap((front) => [front, front.replace(/מ$/, ""), front.replace(/כ[מנ]?$/, "")].map(coreOf)));
+}
+
+function listedForms(entry: DictionaryEntry): string[] {
+  const { lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive } = entry;
+  const forms = [lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive];
+  return [...forms, ...entry.exceptions.values(), ...entry.variants].filter((form) => form !== undefined);
+}
+
+function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+  const values = index.get(key);
+  if (!values) index.set(key, [value]);
+  else if (values.at(-1) !== value) values.push(value);
+}
+
+interface Unshaped {
+  entry: DictionaryEntry;
+  form: InflectedForm;
+  spelledAs?: string;
+}
+
+/** Inflects an entry only when a word that could be one of its forms is looked up, so that start-up is quick. */
+export function createLexicon(entries: readonly DictionaryEntry[]): Lexicon {
+  const waiting = new Map<string, DictionaryEntry[]>();
+  const inflected = new Set<DictionaryEntry>();
+  const forms = new Map<string, Unshaped[]>();
+  const listings = new Map<string, Listing[]>();
+
+  for (const entry of entries) {
+    if (WORD_BREAK.test(entry.lemma)) continue;
+    for (const form of listedForms(entry)) {
+      const skeleton = skeletonOf(form);
+      append(waiting, coreOf(skeleton), entry);
+      // The other forms of מַיִם have no ם.
+      if (form.endsWith("ם")) append(waiting, coreOf(skeleton.slice(0, -1)), entry);
+    }
+  }
+
+  function addForms(entry: DictionaryEntry): void {
+    inflected.add(entry);
+    const all = inflect(entry);
+    const spellings = entry.variants.filter((variant) => !hasNikud(parseLetters(variant)));
+    for (const form of all) {
+      if (!spellings.includes(form.nikud)) append(forms, skeletonOf(form.nikud), { entry, form });
+    }
+    const form = all.find(({ nikud }) => nikud === entry.lemma);
+    if (!form) return;
+    for (const spelledAs of [entry.plain, ...spellings]) {
+      const isFoundByLemma = spelledAs === entry.plain && skeletonOf(spelledAs) === skeletonOf(entry.lemma);
+      if (!isFoundByLemma) append(forms, skeletonOf(spelledAs), { entry, form, spelledAs });
+    }
+  }
+
+  return {
+    lookUp(letters) {
+      const skeleton = skeletonOf(letters);
+      let found = listings.get(skeleton);
+      if (found) return found;
+      for (const core of possibleCores(skeleton)) {
+        for (const entry of waiting.get(core) ?? []) if (!inflected.has(entry)) addForms(entry);
+        waiting.delete(core);
+      }
+      found = (forms.get(skeleton) ?? []).map(({ entry, form, spelledAs }) => ({
+        shape: shapeOf(entry, form),
+        spelledAs,
+      }));
+      listings.set(skeleton, found);
+      return found;
+    },
+  };
+}

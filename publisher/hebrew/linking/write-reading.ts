@@ -1,0 +1,106 @@
+import { stripNikud } from "@/domain/nikud";
+import type { WordPart } from "@/domain/wire/content";
+import type { Candidate } from "../analysis";
+import { HIRIK, HOLAM, KUBUTZ, SHVA, TSERE, medialForm, writeLetters, type Letter } from "../letters";
+import { consonantOf, vowelSound } from "../sounds/rules";
+import { joinSounds, writeSounds, type Sound } from "../sounds/sound";
+import { pointedLetters } from "../spelling/rules";
+import { withHebrewPunctuation } from "../words/tokenize";
+import { takesNoDagesh, writeUnits, type Unit } from "../words/units";
+import { SHURUK, doublesNext, toLetter, type PrefixLetter } from "./pointed-prefixes";
+import type { Reading, TypedWord } from "./readings";
+import type { Shape } from "./shape";
+
+const PREPOSITIONS: Record<string, string> = { ב: "in", כ: "like", ל: "to" };
+
+function glossOf({ role, char }: PrefixLetter, shape: Shape | undefined): string {
+  const preposition = char === "כ" && shape?.entry.pos === "number" ? "about" : (PREPOSITIONS[char] ?? "");
+  if (role === "preposition") return preposition;
+  if (role === "inThe") return `${preposition} the`;
+  if (role === "article") return shape?.entry.pos === "verb" ? "that, who" : "the";
+  return role === "question" ? "(asks a question)" : role;
+}
+
+/** The letters of כְּשֶׁ make one part. */
+export function prefixParts(prefixLetters: readonly PrefixLetter[], shape?: Shape): WordPart[] {
+  const parts: WordPart[] = [];
+  prefixLetters.forEach((prefix, at) => {
+    const before = prefixLetters[at - 1];
+    const text = writeLetters([toLetter(prefix, before)]);
+    const open = before?.role === "when" ? parts.at(-1) : undefined;
+    if (open) open.text += text;
+    else parts.push({ text, gloss: glossOf(prefix, shape) });
+  });
+  return parts;
+}
+
+export function sayPrefixes(prefixLetters: readonly PrefixLetter[]): string {
+  const said = prefixLetters.map((prefix, at) => {
+    if (prefix.vowel === SHURUK) return "u";
+    const before = prefixLetters[at - 1];
+    const isSilent = prefix.role === "when" || (before?.vowel === HIRIK && !doublesNext(before));
+    const vowel = prefix.vowel === SHVA ? (isSilent ? "" : "e") : vowelSound(prefix.vowel);
+    return consonantOf({ ...toLetter(prefix, before), mater: "" }) + vowel;
+  });
+  return said.join("");
+}
+
+/** A prefix doubles or softens the word's first letter, and a hirik silences its shva. */
+function afterPrefix(shape: Shape, last: PrefixLetter, typed: Letter | undefined): { unit?: Unit; sound?: Sound } {
+  const [first, second] = shape.units;
+  const [firstSound] = shape.sounds;
+  if (!first || !firstSound) return {};
+  const isYodWithShva = first.char === "י" && first.vowel === SHVA;
+  const isSwallowed =
+    (isYodWithShva && last.vowel === HIRIK) || (first.char === "א" && last.vowel === TSERE && !doublesNext(last));
+  if (isSwallowed) return { unit: { ...first, vowel: "" }, sound: { consonant: "", vowel: "" } };
+  if (doublesNext(last)) {
+    const isForeignSoft = "בכפ".includes(first.char) && !first.dagesh;
+    const dagesh = !takesNoDagesh(first.char) && !isYodWithShva && !isForeignSoft;
+    return { unit: { ...first, dagesh }, sound: firstSound };
+  }
+  const isLoan = shape.entry.fixedStress || shape.entry.pos === "name";
+  const staysHard = typed !== undefined && typed.vowel !== "" ? typed.dagesh : typed?.dagesh === true || isLoan;
+  const unit = { ...first, dagesh: first.dagesh && staysHard };
+  const isSilent = first.vowel === SHVA && last.vowel === HIRIK && first.char !== medialForm(second?.char ?? "");
+  const consonant = unit.dagesh === first.dagesh ? firstSound.consonant : consonantOf(unit);
+  return { unit, sound: { consonant, vowel: isSilent ? "" : firstSound.vowel } };
+}
+
+function spell({ shape, prefixes }: Reading, surface: string, word: TypedWord): string {
+  const typed = stripNikud(surface);
+  const typedStem = withHebrewPunctuation(typed).slice(prefixes.letters.length);
+  const pointed = shape.units.map(pointedLetters).join("");
+  const addsLetters = typedStem.length > pointed.length;
+  if (!word.vowelled || addsLetters || shape.entry.reading !== undefined || typedStem.includes("״")) return typed;
+  const [first] = shape.units;
+  const isConsonantVav = first?.char === "ו" && first.vowel !== HOLAM && first.vowel !== KUBUTZ;
+  const stem = shape.form.nikud === shape.entry.lemma ? shape.entry.plain : shape.spelling.join("");
+  const doubled = isConsonantVav && !/^ו?$/.test(prefixes.letters) && !stem.startsWith("וו") ? "ו" : "";
+  const standard = prefixes.letters + doubled + stem;
+  return standard === withHebrewPunctuation(typed) ? typed : standard;
+}
+
+export function writeReading(reading: Reading, surface: string, word: TypedWord): Candidate {
+  const { shape, prefixLetters } = reading;
+  const last = prefixLetters.at(-1);
+  const changed = last ? afterPrefix(shape, last, word.letters[prefixLetters.length]) : {};
+  const isLetterByLetter = shape.entry.reading === undefined && !shape.form.nikud.includes("״");
+  const stem = isLetterByLetter ? writeUnits(shape.units) : shape.form.nikud;
+  const joined = isLetterByLetter && changed.unit ? writeUnits([changed.unit, ...shape.units.slice(1)]) : stem;
+  const sounds = changed.sound ? [changed.sound, ...shape.sounds.slice(1)] : shape.sounds;
+  const prefixes = prefixParts(prefixLetters, shape);
+  return {
+    entry: shape.entry,
+    nikud: prefixes.map(({ text }) => text).join("") + joined,
+    plain: spell(reading, surface, word),
+    translit: joinSounds(
+      sayPrefixes(prefixLetters),
+      shape.saidAs ?? writeSounds({ sounds, stress: shape.stress }),
+      changed.sound?.consonant === "" && changed.sound.vowel === "",
+    ),
+    grammar: shape.form.grammar,
+    prefixes,
+    stem,
+  };
+}

@@ -1,0 +1,69 @@
+import type { DictionaryEntry } from "../../dictionary/entry";
+import type { InflectedForm } from "../inflected-form";
+import { HATAF_KAMATZ, HOLAM, KAMATZ, KAMATZ_KATAN, SHVA, medialForm } from "../letters";
+import { parseUnits, type Unit } from "../words/units";
+import { alignSounds } from "./entry-sounds";
+import { markKamatzKatan } from "./kamatz-katan";
+import { soundsByRule, stressIndex } from "./rules";
+import type { Pronunciation, Sound } from "./sound";
+import { guessVowelsAfterStress, looksForeign } from "./stress";
+
+export function pronounceByRule(units: readonly Unit[], vowelsAfterStress?: number): Pronunciation {
+  const stress = stressIndex(units, vowelsAfterStress ?? guessVowelsAfterStress(units));
+  return { sounds: soundsByRule(markKamatzKatan(units, stress, looksForeign(units))), stress };
+}
+
+interface Lemma {
+  units: Unit[];
+  said: Pronunciation | undefined;
+}
+
+const lemmas = new WeakMap<DictionaryEntry, Lemma>();
+
+export function lemmaOf(entry: DictionaryEntry): Lemma {
+  let lemma = lemmas.get(entry);
+  if (!lemma) {
+    const units = parseUnits(entry.lemma);
+    lemma = { units, said: alignSounds(units, entry.translit) };
+    lemmas.set(entry, lemma);
+  }
+  return lemma;
+}
+
+/** How many units two forms of a word share from the start, whatever their vowels. */
+export function sharedLength(lemma: readonly Unit[], form: readonly Unit[]): number {
+  const differs = form.findIndex((unit, at) => medialForm(unit.char) !== medialForm(lemma[at]?.char ?? ""));
+  return differs < 0 ? form.length : differs;
+}
+
+/** The o of חֹדֶשׁ lives on as the kamatz of חָדְשֵׁי, and that of צִפּוֹר as the one of צִפָּרְנִי. */
+function keepsO(lemmaUnit: Unit | undefined, unit: Unit, next: Unit | undefined): boolean {
+  if (unit.vowel !== KAMATZ) return false;
+  if (next?.vowel === HATAF_KAMATZ) return true;
+  const wasO = lemmaUnit?.vowel === HOLAM || lemmaUnit?.vowel === HATAF_KAMATZ;
+  return wasO && next !== undefined && (next.vowel === SHVA || lemmaUnit.mater === "");
+}
+
+/** The rules' sounds for a form, corrected by the entry's own wherever the form keeps the lemma's letters. */
+export function pronounceForm(entry: DictionaryEntry, form: InflectedForm): Pronunciation {
+  const lemma = lemmaOf(entry);
+  const isLemma = form.nikud === entry.lemma;
+  if (isLemma && lemma.said) return lemma.said;
+
+  const written = parseUnits(form.nikud);
+  const shared = sharedLength(lemma.units, written);
+  const units = written.map((unit, at) =>
+    entry.pos !== "verb" && at < shared && keepsO(lemma.units[at], unit, written[at + 1])
+      ? { ...unit, vowel: KAMATZ_KATAN }
+      : unit,
+  );
+  const sounds = soundsByRule(units).map((byRule, at): Sound => {
+    const [unit, lemmaUnit, known] = [units[at], lemma.units[at], lemma.said?.sounds[at]];
+    if (!unit || !lemmaUnit || !known || at >= shared || at === lemma.units.length - 1) return byRule;
+    const isSameVowel = unit.vowel === lemmaUnit.vowel && unit.mater === lemmaUnit.mater;
+    if (!isSameVowel || unit.dagesh !== lemmaUnit.dagesh) return byRule;
+    const isNewCluster = unit.vowel === SHVA && at > 0 && units[at - 1]?.vowel !== lemma.units[at - 1]?.vowel;
+    return isNewCluster || (unit.vowel === SHVA && at + 1 >= shared) ? byRule : known;
+  });
+  return { sounds, stress: stressIndex(units, form.vowelsAfterStress) };
+}
