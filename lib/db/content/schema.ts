@@ -1,0 +1,24 @@
+export const CONTENT_FILE = "content.db";
+
+/** Append only: a released step never changes. */
+export const CONTENT_MIGRATIONS = [
+  `
+  CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+
+  CREATE TABLE items (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    level INTEGER NOT NULL,
+    publish_date TEXT NOT NULL,
+    json TEXT NOT NULL
+  );
+  CREATE INDEX items_by_date ON items (publish_date DESC, kind, level, id);
+
+  -- An item's sentences, tokens and images: always read together, so kept together.
+  CREATE TABLE item_texts (item_id TEXT PRIMARY KEY, json TEXT NOT NULL);
+
+  CREATE TABLE entries (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, json TEXT NOT NULL);
+  CREATE TABLE conjugations (lexeme_id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE notices (id TEXT PRIMARY KEY, published_at TEXT NOT NULL, json TEXT NOT NULL)
+  `,
+];

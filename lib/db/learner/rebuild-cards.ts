@@ -1,0 +1,32 @@
+import { replayCard, type Review } from "@/domain/replay";
+import type { Card, SavedWord } from "@/domain/wire/learner";
+import type { Sql } from "../database";
+
+/** Replays the logs of these words. A word that is not saved loses its card, and is left out of the result. */
+export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promise<Map<string, Card>> {
+  if (wordIds.length === 0) return new Map();
+  const words = await sql.all<Pick<SavedWord, "id" | "lexemeId" | "createdAt"> & { reviews: string }>(
+    `SELECT word.row_id AS id, word.json ->> 'lexemeId' AS lexemeId, word.json ->> 'createdAt' AS createdAt,
+       (SELECT '[' || coalesce(group_concat(log.json), '') || ']' FROM synced_rows log
+        WHERE log.reviewed_word_id = word.row_id) AS reviews
+     FROM synced_rows word
+     WHERE table_name = 'SavedWord' AND row_id IN (SELECT value FROM json_each(?)) AND word.json IS NOT NULL`,
+    [JSON.stringify(wordIds)],
+  );
+  const rebuilt = words.map((word) => ({ word, card: replayCard(word, JSON.parse(word.reviews) as Review[]) }));
+  const cards = new Map(rebuilt.map(({ word, card }) => [word.id, card]));
+
+  await sql.run(
+    `REPLACE INTO cards
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> '$[3].state', value ->> '$[3].dueAt', value -> 3
+     FROM json_each(?)`,
+    [JSON.stringify(rebuilt.map(({ word, card }) => [word.id, word.lexemeId, word.createdAt, card]))],
+  );
+  const unsaved = wordIds.filter((id) => !cards.has(id));
+  if (unsaved.length > 0) {
+    await sql.run("DELETE FROM cards WHERE saved_word_id IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(unsaved),
+    ]);
+  }
+  return cards;
+}

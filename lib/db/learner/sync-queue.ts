@@ -1,0 +1,52 @@
+import { MAX_OPS_PER_CALL, type SyncOp, type SyncReply } from "@/domain/wire/sync";
+import { readMeta, writeMeta } from "../meta";
+import type { LearnerDb } from "./learner-db";
+import { rebuildCards } from "./rebuild-cards";
+import { mergeOps, readVersions } from "./synced-rows";
+
+/** Small enough to go up a poor connection within the time-out. */
+const MAX_BATCH_CHARACTERS = 200_000;
+
+export interface QueueStatus {
+  waiting: number;
+  setAside: number;
+  lastSyncAt: string | undefined;
+}
+
+export async function readNextBatch(db: LearnerDb): Promise<{ ops: SyncOp[]; cursor: string | undefined }> {
+  const rows = await db.database.all<{ json: string }>(
+    "SELECT json FROM sync_ops WHERE rejection IS NULL ORDER BY position LIMIT ?",
+    [MAX_OPS_PER_CALL],
+  );
+  const ops: SyncOp[] = [];
+  let characters = 0;
+  for (const { json } of rows) {
+    if (characters > MAX_BATCH_CHARACTERS) break;
+    characters += json.length;
+    ops.push(JSON.parse(json) as SyncOp);
+  }
+  return { ops, cursor: await readMeta(db.database, "syncCursor") };
+}
+
+/** Acknowledgements, changes and cursor are one transaction. Returns whether the learner's data changed. */
+export function applySyncReply(db: LearnerDb, reply: SyncReply): Promise<boolean> {
+  return db.database.transaction(async (sql) => {
+    await sql.run("DELETE FROM sync_ops WHERE id IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(reply.accepted),
+    ]);
+    for (const { id, message } of reply.rejected) {
+      await sql.run("UPDATE sync_ops SET rejection = ? WHERE id = ?", [message, id]);
+    }
+    await rebuildCards(sql, await mergeOps(sql, reply.changes, await readVersions(sql, reply.changes)));
+    await writeMeta(sql, "syncCursor", reply.cursor);
+    await writeMeta(sql, "lastSyncAt", db.now().toISOString());
+    return reply.changes.some((change) => !reply.accepted.includes(change.id));
+  });
+}
+
+export async function readQueueStatus(db: LearnerDb): Promise<QueueStatus> {
+  const [counts = { waiting: 0, setAside: 0 }] = await db.database.all<Omit<QueueStatus, "lastSyncAt">>(
+    "SELECT count(*) - count(rejection) AS waiting, count(rejection) AS setAside FROM sync_ops",
+  );
+  return { ...counts, lastSyncAt: await readMeta(db.database, "lastSyncAt") };
+}

@@ -1,0 +1,36 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { CONNECTION_SETTINGS } from "./connection-settings";
+import type { SqlDriver, SqlValue } from "./database";
+
+export async function openDriver(fileName: string): Promise<SqlDriver> {
+  const connection = await openDatabaseAsync(fileName);
+  await connection.execAsync(CONNECTION_SETTINGS);
+
+  // Each call crosses to another thread, so a statement is prepared once and kept.
+  const prepared = new Map<string, SQLiteStatement>();
+  async function execute<Row>(text: string, params: SqlValue[] = []) {
+    const statement = prepared.get(text) ?? (await connection.prepareAsync(text));
+    prepared.set(text, statement);
+    try {
+      return await statement.executeAsync<Row>(params);
+    } catch (error) {
+      // A statement that failed would report the same error at its next reset.
+      prepared.delete(text);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    all: async <Row>(text: string, params?: SqlValue[]) => (await execute<Row>(text, params)).getAllAsync(),
+    run: async (text, params) => void (await execute(text, params)),
+    script: (statements) => connection.execAsync(statements),
+    async close() {
+      for (const statement of prepared.values()) await statement.finalizeAsync();
+      prepared.clear();
+      await connection.closeAsync();
+    },
+  };
+}
+
+export const deleteDatabaseFile = (fileName: string): Promise<void> => deleteDatabaseAsync(fileName);
