@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { CORNER, themedStyles } from "@/lib/theme";
+import { EnglishText } from "./text";
+import { ToastHost } from "./toast-host";
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons, the main one last. */
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+/** Shown for as long as it is mounted. Back, Escape or a tap outside closes it. */
+export function Dialog({ title, onClose, actions, children }: DialogProps) {
+  const styles = useStyles();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <SafeAreaView style={styles.scrim}>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.body}>
+            <EnglishText variant="heading" role="heading">
+              {title}
+            </EnglishText>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      </SafeAreaView>
+      {/* A modal covers the app's own toasts. */}
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, padding: 16, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
+  dialog: {
+    zIndex: 1,
+    width: "100%",
+    maxWidth: 480,
+    maxHeight: "100%",
+    borderRadius: CORNER.control,
+    backgroundColor: colors.dialog,
+  },
+  body: { padding: 20, paddingBottom: 8, gap: 12 },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 8, padding: 12 },
+}));
