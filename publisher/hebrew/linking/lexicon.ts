@@ -2,6 +2,7 @@ import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { inflect } from "../inflection";
 import { medialForm, parseLetters } from "../letters";
+import { isLemma } from "../sounds/pronounce";
 import { WORD_BREAK } from "../words/tokenize";
 import { hasNikud } from "../words/units";
 import { shapeOf, type Shape } from "./shape";
@@ -70,10 +71,8 @@ export function createLexicon(entries: readonly DictionaryEntry[]): Lexicon {
     inflected.add(entry);
     const all = inflect(entry);
     const spellings = entry.variants.filter((variant) => !hasNikud(parseLetters(variant)));
-    for (const form of all) {
-      if (!spellings.includes(form.nikud)) append(forms, skeletonOf(form.nikud), { entry, form });
-    }
-    const form = all.find(({ nikud }) => nikud === entry.lemma);
+    for (const form of all) append(forms, skeletonOf(form.nikud), { entry, form });
+    const form = all.find((candidate) => isLemma(entry, candidate));
     if (!form) return;
     for (const spelledAs of [entry.plain, ...spellings]) {
       const isFoundByLemma = spelledAs === entry.plain && skeletonOf(spelledAs) === skeletonOf(entry.lemma);

@@ -2,7 +2,7 @@ import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { GERSHAYIM, HOLAM, KAMATZ, PATAH, SEGOL, SHVA, TSERE, isHataf } from "../letters";
 import { isSaidAsAWhole, transliterateForm } from "../sounds";
-import { pronounceForm } from "../sounds/pronounce";
+import { isLemma, pronounceForm } from "../sounds/pronounce";
 import { soundsByRule } from "../sounds/rules";
 import type { Pronunciation } from "../sounds/sound";
 import { spellFormUnits } from "../spelling/form-spelling";
@@ -23,7 +23,7 @@ export const isAbbreviation = (word: string): boolean => word.includes(GERSHAYIM
 export function shapeOf(entry: DictionaryEntry, form: InflectedForm): Shape {
   const units = parseUnits(form.nikud);
   const { sounds, stress } = pronounceForm(entry, form);
-  const saidAs = form.nikud === entry.lemma && isSaidAsAWhole(entry) ? transliterateForm(entry, form) : undefined;
+  const saidAs = isLemma(entry, form) && isSaidAsAWhole(entry) ? transliterateForm(entry, form) : undefined;
   return { entry, form, units, sounds, stress, saidAs, spelling: spellFormUnits(entry, form, units, sounds) };
 }
 

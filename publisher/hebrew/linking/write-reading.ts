@@ -2,6 +2,7 @@ import { stripNikud } from "@/domain/nikud";
 import type { WordPart } from "@/domain/wire/content";
 import type { Candidate } from "../analysis";
 import { HIRIK, HOLAM, KUBUTZ, SHVA, TSERE, medialForm, writeLetters, type Letter } from "../letters";
+import { isLemma } from "../sounds/pronounce";
 import { consonantOf, vowelSound } from "../sounds/rules";
 import { joinSounds, writeSounds, type Sound } from "../sounds/sound";
 import { pointedLetters } from "../spelling/rules";
@@ -75,7 +76,7 @@ function spell({ shape, prefixes }: Reading, surface: string, word: TypedWord): 
   if (!word.vowelled || addsLetters || shape.entry.reading !== undefined || typedStem.includes("״")) return typed;
   const [first] = shape.units;
   const isConsonantVav = first?.char === "ו" && first.vowel !== HOLAM && first.vowel !== KUBUTZ;
-  const stem = shape.form.nikud === shape.entry.lemma ? shape.entry.plain : shape.spelling.join("");
+  const stem = isLemma(shape.entry, shape.form) ? shape.entry.plain : shape.spelling.join("");
   const doubled = isConsonantVav && !/^ו?$/.test(prefixes.letters) && !stem.startsWith("וו") ? "ו" : "";
   const standard = prefixes.letters + doubled + stem;
   return standard === withHebrewPunctuation(typed) ? typed : standard;

@@ -3,7 +3,7 @@ import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { WORD_BREAK, withHebrewPunctuation } from "../words/tokenize";
 import { parseUnits } from "../words/units";
-import { lemmaOf, pronounceByRule, pronounceForm } from "./pronounce";
+import { isLemma, lemmaOf, pronounceByRule, pronounceForm } from "./pronounce";
 import { writeSounds } from "./sound";
 
 /** How Israelis say vowelled Hebrew. `vowelsAfterStress` applies to the last word; without it, rules decide. */
@@ -23,7 +23,7 @@ export function isSaidAsAWhole(entry: DictionaryEntry): boolean {
 }
 
 export function transliterateForm(entry: DictionaryEntry, form: InflectedForm): string {
-  if (form.nikud === entry.lemma && isSaidAsAWhole(entry)) return entry.translit;
+  if (isLemma(entry, form) && isSaidAsAWhole(entry)) return entry.translit;
   if (WORD_BREAK.test(form.nikud)) return transliterateExpression(entry, form.nikud);
   return writeSounds(pronounceForm(entry, form));
 }

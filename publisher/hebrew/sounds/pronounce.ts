@@ -1,6 +1,6 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { HATAF_KAMATZ, HOLAM, KAMATZ, KAMATZ_KATAN, SHVA, medialForm } from "../letters";
+import { KAMATZ, KAMATZ_KATAN, SHVA, medialForm } from "../letters";
 import { parseUnits, type Unit } from "../words/units";
 import { alignSounds } from "./entry-sounds";
 import { markKamatzKatan } from "./kamatz-katan";
@@ -36,27 +36,16 @@ export function sharedLength(lemma: readonly Unit[], form: readonly Unit[]): num
   return differs < 0 ? form.length : differs;
 }
 
-/** The o of חֹדֶשׁ lives on as the kamatz of חָדְשֵׁי, and that of צִפּוֹר as the one of צִפָּרְנִי. */
-function keepsO(lemmaUnit: Unit | undefined, unit: Unit, next: Unit | undefined): boolean {
-  if (unit.vowel !== KAMATZ) return false;
-  if (next?.vowel === HATAF_KAMATZ) return true;
-  const wasO = lemmaUnit?.vowel === HOLAM || lemmaUnit?.vowel === HATAF_KAMATZ;
-  return wasO && next !== undefined && (next.vowel === SHVA || lemmaUnit.mater === "");
-}
+export const isLemma = (entry: DictionaryEntry, form: InflectedForm): boolean =>
+  form.nikud.replaceAll(KAMATZ_KATAN, KAMATZ) === entry.lemma.replaceAll(KAMATZ_KATAN, KAMATZ);
 
 /** The rules' sounds for a form, corrected by the entry's own wherever the form keeps the lemma's letters. */
 export function pronounceForm(entry: DictionaryEntry, form: InflectedForm): Pronunciation {
   const lemma = lemmaOf(entry);
-  const isLemma = form.nikud === entry.lemma;
-  if (isLemma && lemma.said) return lemma.said;
+  if (isLemma(entry, form) && lemma.said) return lemma.said;
 
-  const written = parseUnits(form.nikud);
-  const shared = sharedLength(lemma.units, written);
-  const units = written.map((unit, at) =>
-    entry.pos !== "verb" && at < shared && keepsO(lemma.units[at], unit, written[at + 1])
-      ? { ...unit, vowel: KAMATZ_KATAN }
-      : unit,
-  );
+  const units = parseUnits(form.nikud);
+  const shared = sharedLength(lemma.units, units);
   const sounds = soundsByRule(units).map((byRule, at): Sound => {
     const [unit, lemmaUnit, known] = [units[at], lemma.units[at], lemma.said?.sounds[at]];
     if (!unit || !lemmaUnit || !known || at >= shared || at === lemma.units.length - 1) return byRule;

@@ -1,7 +1,7 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { GERESH, finalForm, medialForm } from "../letters";
-import { lemmaOf, sharedLength } from "../sounds/pronounce";
+import { isLemma, lemmaOf, sharedLength } from "../sounds/pronounce";
 import type { Sound } from "../sounds/sound";
 import { withHebrewPunctuation } from "../words/tokenize";
 import type { Unit } from "../words/units";
@@ -31,7 +31,7 @@ export function spellFormUnits(
   sounds: readonly Sound[],
 ): string[] {
   const known = lemmaSpelling(entry);
-  if (form.nikud === entry.lemma && known) return known;
+  if (isLemma(entry, form) && known) return known;
   const lemma = lemmaOf(entry).units;
   const shared = sharedLength(lemma, units);
   return spellByRule(units, sounds, entry.binyan === "nifal").map((byRule, at) => {

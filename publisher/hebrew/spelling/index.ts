@@ -2,7 +2,7 @@ import { cleanHebrew, stripNikud } from "@/domain/nikud";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { parseLetters } from "../letters";
-import { pronounceByRule, pronounceForm } from "../sounds/pronounce";
+import { isLemma, pronounceByRule, pronounceForm } from "../sounds/pronounce";
 import { WORD_BREAK, tokenize, withHebrewPunctuation } from "../words/tokenize";
 import { hasNikud, parseUnits, toUnits } from "../words/units";
 import { spellFormUnits } from "./form-spelling";
@@ -27,7 +27,7 @@ export function fullSpelling(nikud: string): string {
 }
 
 export function spellForm(entry: DictionaryEntry, form: InflectedForm): string {
-  if (form.nikud === entry.lemma) return entry.plain;
+  if (isLemma(entry, form)) return entry.plain;
   if (WORD_BREAK.test(form.nikud) || form.nikud.includes("״")) return fullSpelling(form.nikud);
   return spellFormUnits(entry, form, parseUnits(form.nikud), pronounceForm(entry, form).sounds).join("");
 }
