@@ -1,0 +1,34 @@
+import { statSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { InvalidArgumentError, Option } from "commander";
+import type { LibraryFolders } from "@/publisher/library";
+import type { Store } from "@/server/store";
+import { packageRoot, storeOptions } from "./environment";
+
+export interface LibraryFlag {
+  library?: string;
+}
+
+function existingFolder(path: string): string {
+  if (statSync(path, { throwIfNoEntry: false })?.isDirectory()) return resolve(path);
+  throw new InvalidArgumentError("There is no such folder.");
+}
+
+export function libraryOption(): Option {
+  const description = "your own entries, word pictures, recordings and voice (default: DATA_DIR/library)";
+  return new Option("--library <folder>", description).argParser(existingFolder);
+}
+
+export function libraryFolders({ library }: LibraryFlag): Required<LibraryFolders> {
+  return { contentDir: join(packageRoot, "content"), ownDir: library ?? join(storeOptions().dataDir, "library") };
+}
+
+export async function withStore<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
+  const { openStore } = await import("@/server/store");
+  const store = await openStore(storeOptions());
+  try {
+    return await work(store);
+  } finally {
+    await store.close();
+  }
+}
