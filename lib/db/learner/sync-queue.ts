@@ -1,4 +1,5 @@
 import { MAX_OPS_PER_CALL, type SyncOp, type SyncReply } from "@/domain/wire/sync";
+import type { Sql } from "../database";
 import { readMeta, writeMeta } from "../meta";
 import type { LearnerDb } from "./learner-db";
 import { rebuildCards } from "./rebuild-cards";
@@ -37,11 +38,22 @@ export function applySyncReply(db: LearnerDb, reply: SyncReply): Promise<boolean
     for (const { id, message } of reply.rejected) {
       await sql.run("UPDATE sync_ops SET rejection = ? WHERE id = ?", [message, id]);
     }
+    if (reply.restarted) await queueEveryRow(sql);
     await rebuildCards(sql, await mergeOps(sql, reply.changes, await readVersions(sql, reply.changes)));
     await writeMeta(sql, "syncCursor", reply.cursor);
     await writeMeta(sql, "lastSyncAt", db.now().toISOString());
     return reply.changes.some((change) => !reply.accepted.includes(change.id));
   });
+}
+
+/** The backend was restored from a backup, so this phone may hold the only copy of what came after it. */
+function queueEveryRow(sql: Sql): Promise<void> {
+  return sql.run(
+    `INSERT OR IGNORE INTO sync_ops (id, json)
+     SELECT op_id, json_object('id', op_id, 'table', table_name, 'rowId', row_id, 'createdAt', updated_at,
+                               'op', iif(json IS NULL, 'delete', 'upsert'), 'row', json(json))
+     FROM synced_rows`,
+  );
 }
 
 export async function readQueueStatus(db: LearnerDb): Promise<QueueStatus> {
