@@ -13,6 +13,7 @@ export const CONTENT_MIGRATIONS = [
     json TEXT NOT NULL
   );
   CREATE INDEX items_by_date ON items (publish_date DESC, kind, level, id);
+  CREATE INDEX items_by_kind ON items (kind, publish_date);
 
   -- An item's sentences, tokens and images: always read together, so kept together.
   CREATE TABLE item_texts (item_id TEXT PRIMARY KEY, json TEXT NOT NULL);
