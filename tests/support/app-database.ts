@@ -7,6 +7,8 @@ import { LEARNER_MIGRATIONS } from "@/lib/db/learner/schema";
 
 /** better-sqlite3 binds `?1` by name, and its errors come from outside jest's sandbox. */
 export function testDriver(connection: Sqlite.Database = new Sqlite(":memory:")): SqlDriver {
+  const prepared = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string) => prepared.get(text) ?? prepared.set(text, connection.prepare(text)).get(text)!;
   const bound = (text: string, params: SqlValue[] = []) =>
     /\?\d/.test(text) ? [Object.fromEntries(params.map((value, index) => [index + 1, value]))] : params;
   const attempt = <Result>(work: () => Result) =>
@@ -15,9 +17,8 @@ export function testDriver(connection: Sqlite.Database = new Sqlite(":memory:"))
       .catch((error: Error) => Promise.reject(new Error(error.message)));
 
   return {
-    all: <Row>(text: string, params?: SqlValue[]) =>
-      attempt(() => connection.prepare(text).all(...bound(text, params)) as Row[]),
-    run: (text, params) => attempt(() => void connection.prepare(text).run(...bound(text, params))),
+    all: <Row>(text: string, params?: SqlValue[]) => attempt(() => prepare(text).all(...bound(text, params)) as Row[]),
+    run: (text, params) => attempt(() => void prepare(text).run(...bound(text, params))),
     script: (statements) => attempt(() => void connection.exec(statements)),
     close: () => attempt(() => void connection.close()),
   };
