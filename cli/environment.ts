@@ -6,7 +6,7 @@ export const packageRoot = path.resolve(__dirname, "..");
 
 /** A variable set to nothing counts as not set. */
 export function setting(name: string): string | undefined {
-  const value = (process.env[name] as string | undefined)?.trim();
+  const value = process.env[name]?.trim();
   return value === "" ? undefined : value;
 }
 

@@ -5,7 +5,7 @@ import { createContext, type ContextOptions } from "./context";
 import { notFound, sendError } from "./errors";
 import { DEFAULT_HEADERS } from "./headers";
 import { speakJson } from "./json";
-import { BODY_BYTES, REQUEST_TIMEOUT_MS } from "./limits";
+import { BODY_BYTES, REQUEST_TIMEOUT_MS, SHUTDOWN_GRACE_MS } from "./limits";
 import { apiRoutes } from "./routes";
 import { webRoutes } from "./routes/web";
 
@@ -47,4 +47,14 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     });
   } else await app.register((scope) => webRoutes(scope, webRoot), { prefix: "/" });
   return app;
+}
+
+/** Stops taking connections and lets the requests in flight finish, for a while. */
+export async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection would otherwise stay open long after its last reply.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

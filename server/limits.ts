@@ -23,3 +23,4 @@ export const BODY_BYTES = 8 * 1024;
 /** Room for a full batch of saved words, each with the longest sentence that can be published. */
 export const SYNC_BODY_BYTES = 8 * 1024 * 1024;
 export const REQUEST_TIMEOUT_MS = 60_000;
+export const SHUTDOWN_GRACE_MS = 10_000;

@@ -6,7 +6,6 @@ import { packageRoot, setting, storeOptions } from "../environment";
 
 const DEFAULT_PORT = 3000;
 const DEFAULT_HOST = "127.0.0.1";
-const SHUTDOWN_GRACE_MS = 10_000;
 
 function portSetting(): number {
   const port = setting("PORT") ?? String(DEFAULT_PORT);
@@ -37,7 +36,7 @@ function stopSignal(): Promise<unknown> {
 async function serve({ samples }: { samples?: boolean }): Promise<void> {
   const host = setting("HOST") ?? DEFAULT_HOST;
   const port = portSetting();
-  const [{ openStore }, { buildServer }] = await Promise.all([import("@/server/store"), import("@/server/app")]);
+  const [{ openStore }, { buildServer, drain }] = await Promise.all([import("@/server/store"), import("@/server/app")]);
   const store = await openStore(storeOptions());
   try {
     if (samples) {
@@ -58,8 +57,7 @@ async function serve({ samples }: { samples?: boolean }): Promise<void> {
     console.log(`Hebrew Learning is at ${addressOf(app.server.address() as AddressInfo)}`);
 
     await stopped;
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    await app.close();
+    await drain(app);
   } finally {
     await store.close();
   }

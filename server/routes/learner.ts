@@ -8,6 +8,9 @@ import { screenOps } from "../screen-ops";
 import { parseCursor, SYNC_CURSOR_PATTERN } from "../store/sync-cursor";
 import { idParamsSchema, NO_CONTENT } from "./schemas";
 
+/** What TCP sends without waiting. Compressing a smaller reply costs more than storing its ops, and saves no time. */
+const FIRST_FLIGHT_BYTES = 14_000;
+
 const syncQuerySchema = z.object({
   cursor: z
     .string()
@@ -24,6 +27,7 @@ export function learnerRoutes(app: Routes, { store, now }: Context): void {
     "/sync",
     {
       bodyLimit: SYNC_BODY_BYTES,
+      compress: { threshold: FIRST_FLIGHT_BYTES },
       schema: {
         summary: "Upload ops and download the learner's changes",
         querystring: syncQuerySchema,

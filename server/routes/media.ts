@@ -20,6 +20,7 @@ const MEDIA_TYPES = new Map([
   ["gif", "image/gif"],
   ["svg", "image/svg+xml"],
 ]);
+const FILE_REPLY = { content: { "*/*": { schema: z.unknown() } } };
 const UNSATISFIABLE = -1;
 
 /** The one range asked for. A header that is malformed, or asks for several, gets the whole file. */
@@ -40,6 +41,7 @@ export function mediaRoutes(app: Routes, { store }: Context): void {
         summary: "A sound or a picture, named by its hash. Takes a Range header",
         security: [],
         params: z.object({ name: z.string() }),
+        response: { 200: FILE_REPLY, 206: FILE_REPLY, 304: z.undefined() },
       },
     },
     async (request, reply) => {

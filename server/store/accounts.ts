@@ -13,7 +13,7 @@ export interface Account {
 export function lockLearner(tx: Queries, key: number) {
   return tx
     .updateTable("learners")
-    .set(({ ref }) => ({ mark: ref("mark") }))
+    .set((column) => ({ mark: column.ref("mark") }))
     .where("key", "=", key)
     .returning("password_hash")
     .executeTakeFirst();

@@ -31,16 +31,16 @@ async function write({ tx, nextStamp }: Edition, drafts: RecordDraft[]): Promise
     .insertInto("content_records")
     .values(drafts.map((draft) => ({ ...draft, stamp: nextStamp(), was_out: 0 as const })))
     .onConflict((conflict) =>
-      conflict.columns(["kind", "id"]).doUpdateSet(({ ref }) => ({
-        stamp: ref("excluded.stamp"),
-        day: ref("excluded.day"),
-        held: ref("excluded.held"),
-        withdrawn: ref("excluded.withdrawn"),
-        target_id: ref("excluded.target_id"),
-        digest: ref("excluded.digest"),
-        body_bytes: ref("excluded.body_bytes"),
-        header: ref("excluded.header"),
-        body: ref("excluded.body"),
+      conflict.columns(["kind", "id"]).doUpdateSet((column) => ({
+        stamp: column.ref("excluded.stamp"),
+        day: column.ref("excluded.day"),
+        held: column.ref("excluded.held"),
+        withdrawn: column.ref("excluded.withdrawn"),
+        target_id: column.ref("excluded.target_id"),
+        digest: column.ref("excluded.digest"),
+        body_bytes: column.ref("excluded.body_bytes"),
+        header: column.ref("excluded.header"),
+        body: column.ref("excluded.body"),
       })),
     )
     .execute();
@@ -133,7 +133,7 @@ export class ContentStore {
     return this.db.transaction().execute(async (tx) => {
       let { stamp } = await tx
         .updateTable("feed_head")
-        .set(({ ref }) => ({ stamp: ref("stamp") }))
+        .set((column) => ({ stamp: column.ref("stamp") }))
         .returning("stamp")
         .executeTakeFirstOrThrow();
       const result = await work({ tx, nextStamp: () => (stamp = Math.max(stamp + 1, Date.now())) });

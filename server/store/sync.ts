@@ -64,12 +64,12 @@ async function writeRows(tx: Queries, rows: LearnerRow[]): Promise<void> {
     .insertInto("learner_rows")
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(["learner", "row_id", "table_name"]).doUpdateSet(({ ref }) => ({
-        sequence: ref("excluded.sequence"),
-        op_id: ref("excluded.op_id"),
-        op: ref("excluded.op"),
-        created_at: ref("excluded.created_at"),
-        body: ref("excluded.body"),
+      conflict.columns(["learner", "row_id", "table_name"]).doUpdateSet((column) => ({
+        sequence: column.ref("excluded.sequence"),
+        op_id: column.ref("excluded.op_id"),
+        op: column.ref("excluded.op"),
+        created_at: column.ref("excluded.created_at"),
+        body: column.ref("excluded.body"),
       })),
     )
     .execute();
