@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Grammar, WordPart } from "@/domain/wire/content";
-import type { DictionaryEntry } from "../../dictionary/entry";
+
 import type { Candidate } from "../analysis";
 
 export interface Weighed {
@@ -63,15 +63,16 @@ function merge(group: readonly Weighed[]): Candidate[] {
 }
 
 /**
- * One candidate for each entry and each way of saying it, best first. Readings that sound alike become one, with
- * only the grammar that they share.
+ * One candidate for each entry and each way of saying it, best first, and the probability that the first is right
+ * in both. Readings that sound alike become one, with only the grammar that they share.
  */
 export function rankCandidates(weighed: readonly Weighed[]): { candidates: Candidate[]; confidence: number } {
-  const byEntry = groupBy<DictionaryEntry>(weighed, ({ entry }) => entry);
-  const candidates = byEntry.flatMap((readings) => {
-    const bySound = groupBy(readings, ({ translit }) => translit);
+  const byEntry = groupBy(weighed, ({ entry }) => entry).map((readings) =>
+    groupBy(readings, ({ translit }) => translit),
+  );
+  const candidates = byEntry.flatMap((bySound) => {
     const best = total(bySound[0] ?? []);
     return bySound.filter((group) => total(group) >= best * LIVE_SHARE).flatMap(merge);
   });
-  return { candidates, confidence: total(byEntry[0] ?? []) };
+  return { candidates, confidence: total(byEntry[0]?.[0] ?? []) };
 }

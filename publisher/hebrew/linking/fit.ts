@@ -54,7 +54,7 @@ function vowelCost(typed: string, unit: Unit, isO: boolean): number {
 
 function missingVowelCost(unit: Unit, isLast: boolean, { fullyPointed }: Typed): number {
   if (!fullyPointed || !isFullVowel(unit.vowel)) return 0;
-  return isLast ? 4 : WRONG_SOUND;
+  return isLast && "ךת".includes(unit.char) ? 4 : WRONG_SOUND;
 }
 
 function dageshCost(typed: boolean, unit: Unit, at: number, isPointed: boolean): number {
@@ -64,12 +64,12 @@ function dageshCost(typed: boolean, unit: Unit, at: number, isPointed: boolean):
 }
 
 /** What it costs that a unit without nikud is spelled with more or fewer vowel letters than the standard has. */
-function spellingCost(letters: string, standard: string, unit: Unit): number {
-  if (letters.length < pointedLetters(unit).length) return 9;
+function spellingCost(letters: string, standard: string, unit: Unit, isLast: boolean): number {
+  if (letters.length < pointedLetters(unit).length) return isLast ? Infinity : 12;
   if (letters.length > standard.length) return unit.vowel === SEGOL ? 7 : unit.vowel === HIRIK ? 4 : 3;
   if (unit.vowel === HOLAM || unit.vowel === KUBUTZ) return 6;
   if (unit.vowel === HIRIK) return 4;
-  return "וי".includes(unit.char) ? 3 : 1.5;
+  return "וי".includes(unit.char) && !isLast ? 3 : 1.5;
 }
 
 /** The letters that may follow a unit's consonant. */
@@ -116,7 +116,7 @@ export function fitCost(typed: Typed, shape: Shape): number {
       if (vowel !== "") cost += vowelCost(vowel, unit, isO) + (written === standard || ending === unit.mater ? 0 : 1);
       else cost += missingVowelCost(unit, at === shape.units.length - 1, typed);
       if (vowel === "" && written !== standard && !isVavAfterPrefix && !(typed.fullyPointed && ending === unit.mater)) {
-        cost += spellingCost(written, standard, unit);
+        cost += spellingCost(written, standard, unit, at === shape.units.length - 1);
       }
       best = Math.min(best, cost + costFrom(at + 1, end));
     }

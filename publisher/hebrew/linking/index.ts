@@ -22,6 +22,7 @@ interface WordInClause extends Slot {
 
 /** How probable the best entry must be, against its rivals and against the word being in no entry at all. */
 const SURE = 0.93;
+const SURE_WITHOUT_NIKUD = 0.98;
 /** Readings this much less likely than the best can't be saved by their neighbours. */
 const HOPELESS = 12;
 const PAUSE = /[.,;:!?…()[\]–—/]|\s-\s/;
@@ -42,7 +43,7 @@ function optionsFor({ word, typed, readings, expression }: WordInClause): Option
   const limit = (readings[0]?.cost ?? 0) + HOPELESS;
   const options: Option[] = readings.filter(({ cost }) => cost < limit).map((value) => ({ value, cost: value.cost }));
   if (expression) return options;
-  const cost = 10.5 + 1.2 * Math.min(typed.letters.length, 12) + (typed.fullyPointed ? 9 : 0);
+  const cost = 10 + 1.2 * Math.min(typed.letters.length, 12) + (typed.fullyPointed ? 9 : 0);
   return [...options, { value: "unknown", cost }];
 }
 
@@ -95,7 +96,14 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     const [best] = candidates;
     const isContradicted = (readings[0]?.slips ?? 0) > 0;
     if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
-    return { ...word, plain: best.plain, translit: best.translit, candidates, sure: confidence >= SURE, expression };
+    return {
+      ...word,
+      plain: best.plain,
+      translit: best.translit,
+      candidates,
+      sure: confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD),
+      expression,
+    };
   }
 
   const isBeforeNonWord = new WeakSet<Word>();

@@ -32,13 +32,15 @@ function possibleCores(skeleton: string): Set<string> {
   return new Set(fronts.flatMap((front) => [front, front.replace(/מ$/, ""), front.replace(/כ[מנ]?$/, "")].map(coreOf)));
 }
 
+const consonantsOf = (word: string): string => word.replace(/[וי\p{M}]/gu, "");
+
 function listedForms(entry: DictionaryEntry): string[] {
   const { lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive } = entry;
   const forms = [lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive];
   return [...forms, ...entry.exceptions.values(), ...entry.variants].filter((form) => form !== undefined);
 }
 
-function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+export function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
   const values = index.get(key);
   if (!values) index.set(key, [value]);
   else if (values.at(-1) !== value) values.push(value);
@@ -75,7 +77,7 @@ export function createLexicon(entries: readonly DictionaryEntry[]): Lexicon {
     const form = all.find((candidate) => isLemma(entry, candidate));
     if (!form) return;
     for (const spelledAs of [entry.plain, ...spellings]) {
-      const isFoundByLemma = spelledAs === entry.plain && skeletonOf(spelledAs) === skeletonOf(entry.lemma);
+      const isFoundByLemma = spelledAs === entry.plain && consonantsOf(spelledAs) === consonantsOf(entry.lemma);
       if (!isFoundByLemma) append(forms, skeletonOf(spelledAs), { entry, form, spelledAs });
     }
   }

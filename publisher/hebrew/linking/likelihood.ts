@@ -87,6 +87,8 @@ function prepositionCost({ pos }: DictionaryEntry, grammar: Grammar, prefixes: P
 /** Infinity where grammar forbids the prefixes on this form, as it does the article on a past verb. */
 export function prefixCost(entry: DictionaryEntry, grammar: Grammar, prefixes: Prefixes): number {
   const { and, clause, preposition, article } = prefixes;
+  const hasOwnAnd = entry.pos !== "name" && /^ו[\u05B0\u05BC]/.test(entry.lemma);
+  if (hasOwnAnd && prefixes.letters !== "" && entry.pos !== "noun") return NEVER;
   let cost = and ? 2.6 : 0;
   if (clause !== undefined) {
     if (grammar.tense === "imperative") return NEVER;

@@ -1,13 +1,13 @@
 import { stripNikud } from "@/domain/nikud";
 import type { WordPart } from "@/domain/wire/content";
 import type { Candidate } from "../analysis";
-import { HIRIK, HOLAM, KUBUTZ, SHVA, TSERE, medialForm, writeLetters, type Letter } from "../letters";
+import { HIRIK, HOLAM, KUBUTZ, SHVA, TSERE, isHataf, medialForm, writeLetters, type Letter } from "../letters";
 import { isLemma } from "../sounds/pronounce";
 import { consonantOf, vowelSound } from "../sounds/rules";
 import { joinSounds, writeSounds, type Sound } from "../sounds/sound";
 import { pointedLetters } from "../spelling/rules";
 import { withHebrewPunctuation } from "../words/tokenize";
-import { takesNoDagesh, writeUnits, type Unit } from "../words/units";
+import { takesNoDagesh, toUnits, writeUnits, type Unit } from "../words/units";
 import { SHURUK, doublesNext, toLetter, type PrefixLetter } from "./pointed-prefixes";
 import type { Reading, TypedWord } from "./readings";
 import type { Shape } from "./shape";
@@ -82,8 +82,23 @@ function spell({ shape, prefixes }: Reading, surface: string, word: TypedWord): 
   return standard === withHebrewPunctuation(typed) ? typed : standard;
 }
 
+/** יַעֲזֹר and יַעְזֹר are both right, and each is said as it was typed. */
+function withTypedHatafs({ shape, prefixLetters }: Reading, word: TypedWord): Shape {
+  const typed = toUnits(word.letters.slice(prefixLetters.length));
+  const hatafAt = (at: number) => {
+    const vowel = typed[at]?.vowel ?? "";
+    return typed.length === shape.units.length && shape.units[at]?.vowel === SHVA && isHataf(vowel) ? vowel : undefined;
+  };
+  return {
+    ...shape,
+    units: shape.units.map((unit, at) => ({ ...unit, vowel: hatafAt(at) ?? unit.vowel })),
+    sounds: shape.sounds.map((sound, at) => ({ ...sound, vowel: vowelSound(hatafAt(at) ?? "") || sound.vowel })),
+  };
+}
+
 export function writeReading(reading: Reading, surface: string, word: TypedWord): Candidate {
-  const { shape, prefixLetters } = reading;
+  const { prefixLetters } = reading;
+  const shape = withTypedHatafs(reading, word);
   const last = prefixLetters.at(-1);
   const changed = last ? afterPrefix(shape, last, word.letters[prefixLetters.length]) : {};
   const isLetterByLetter = shape.entry.reading === undefined && !shape.form.nikud.includes("״");

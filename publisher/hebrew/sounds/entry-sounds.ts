@@ -45,7 +45,8 @@ export function alignSounds(units: readonly Unit[], translit: string): Pronuncia
       const consonant = sound.consonant.replace("'", "");
       const text = sound.furtive ? sound.vowel + consonant : consonant + sound.vowel;
       if (!said.startsWith(text, position) || !alignFrom(at + 1, position + text.length)) return false;
-      sounds[at] = sound;
+      // Both tnai and tnay are written; after an e, the i belongs to the vowel.
+      sounds[at] = sound.consonant === "i" && units[at - 1]?.vowel !== TSERE ? { ...sound, consonant: "y" } : sound;
       if (stressedAt >= position && stressedAt < position + text.length) stress = at;
       return true;
     });

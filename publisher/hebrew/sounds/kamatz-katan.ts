@@ -1,4 +1,4 @@
-import { HATAF_KAMATZ, HIRIK, KAMATZ, KAMATZ_KATAN, KUBUTZ, SHVA } from "../letters";
+import { HATAF_KAMATZ, HIRIK, KAMATZ, KAMATZ_KATAN, KUBUTZ, SHVA, TSERE } from "../letters";
 import { writeUnits, type Unit } from "../words/units";
 
 const ALL = /^(?:[ובלכמשה]\p{M}*)*כ\u05B8\u05BC?ל$/u;
@@ -9,14 +9,16 @@ function looksLikePastVerb(units: readonly Unit[], at: number): boolean {
   if (!third || third.dagesh) return false;
   if (!fourth) return third.vowel === KUBUTZ || (third.char === "ך" && third.vowel === KAMATZ);
   const isShe = at + 4 === units.length && third.vowel === KAMATZ && fourth.char === "ה" && !fourth.dagesh;
-  return isShe && !"ח".includes(units[at]?.char ?? "");
+  return isShe && units[at]?.char !== "ח";
 }
 
 /** The kamatz of הָרְחוֹב belongs to the article, and that of יִכָּתְבוּ to an open syllable. */
 function isOpenSyllable(units: readonly Unit[], at: number): boolean {
   const [before, unit, next] = [units[at - 1], units[at], units[at + 1]];
   const isArticle = at <= 2 && "הבלכ".includes(unit?.char ?? "") && next?.char === "ר" && !units[at + 2]?.dagesh;
-  return isArticle || (before?.vowel === HIRIK && unit?.dagesh === true) || (at > 0 && next?.char === "ר");
+  const isNifal = (before?.vowel === HIRIK && unit?.dagesh === true) || before?.vowel === TSERE;
+  const isDoubled = next?.char === units[at + 2]?.char;
+  return isArticle || isNifal || isDoubled || (at > 0 && next?.char === "ר" && !units[at + 2]?.dagesh);
 }
 
 function isKatan(units: readonly Unit[], at: number, stress: number): boolean {

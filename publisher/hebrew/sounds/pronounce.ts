@@ -8,9 +8,18 @@ import { soundsByRule, stressIndex } from "./rules";
 import type { Pronunciation, Sound } from "./sound";
 import { guessVowelsAfterStress, looksForeign } from "./stress";
 
+/** In a word that no entry explains, a first בְּ is the preposition, unless it is shaped like בְּדִיקָה or בְּרִית. */
+function opensWithIn([first, second, ...rest]: readonly Unit[]): boolean {
+  if (first?.char !== "ב" || first.vowel !== SHVA || !second || "רל".includes(second.char)) return false;
+  return !(second.mater === "י" && rest.length === 2 && "הת".includes(rest[1]?.char ?? ""));
+}
+
 export function pronounceByRule(units: readonly Unit[], vowelsAfterStress?: number): Pronunciation {
   const stress = stressIndex(units, vowelsAfterStress ?? guessVowelsAfterStress(units));
-  return { sounds: soundsByRule(markKamatzKatan(units, stress, looksForeign(units))), stress };
+  const isForeign = looksForeign(units);
+  const sounds = soundsByRule(markKamatzKatan(units, stress, isForeign), isForeign);
+  if (opensWithIn(units)) sounds[0] = { consonant: sounds[0]?.consonant ?? "", vowel: "e" };
+  return { sounds, stress };
 }
 
 interface Lemma {
@@ -46,7 +55,7 @@ export function pronounceForm(entry: DictionaryEntry, form: InflectedForm): Pron
 
   const units = parseUnits(form.nikud);
   const shared = sharedLength(lemma.units, units);
-  const sounds = soundsByRule(units).map((byRule, at): Sound => {
+  const sounds = soundsByRule(units, entry.fixedStress).map((byRule, at): Sound => {
     const [unit, lemmaUnit, known] = [units[at], lemma.units[at], lemma.said?.sounds[at]];
     if (!unit || !lemmaUnit || !known || at >= shared || at === lemma.units.length - 1) return byRule;
     const isSameVowel = unit.vowel === lemmaUnit.vowel && unit.mater === lemmaUnit.mater;

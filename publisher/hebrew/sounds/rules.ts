@@ -59,49 +59,54 @@ function startsWord(units: readonly Unit[], at: number): boolean {
   if (at === 2 && units[0]?.char !== "ו" && units[0]?.char !== "ש") return false;
   const isArticle = "הבלכ".includes(before.char) && before.vowel === PATAH;
   const isThat = before.char === "ש" && before.vowel === SEGOL;
-  return (isArticle || isThat) && (unit.dagesh || (before.char === "ה" && "ימ".includes(unit.char)));
+  return (isArticle || isThat) && (unit.dagesh || (before.char === "ה" && unit.char === "י"));
 }
 
 /** Israelis say a shva only where the consonants would be hard to say without it. */
-function isShvaSaid(units: readonly Unit[], at: number, previous: Sound | undefined): boolean {
+function isShvaSaid(units: readonly Unit[], at: number, previous: Sound | undefined, isForeign: boolean): boolean {
   const [unit, next] = [units[at], units[at + 1]];
-  if (!unit || !next || next.vowel === SHVA) return false;
-  if (next.vowel === "" && at + 2 === units.length) return false;
-  if (medialForm(unit.char) === medialForm(next.char)) return true;
+  if (!unit || !next) return at === 0;
+  if (next.vowel === SHVA || (next.vowel === "" && at + 2 === units.length)) return false;
+  if (medialForm(unit.char) === medialForm(next.char) || consonantOf(unit) === consonantOf(next)) return true;
   if (startsWord(units, at)) {
-    if ("ילמנרו".includes(unit.char) || "אהע".includes(next.char)) return true;
-    const isPrefix = unit.char === "ב" && at === 0 && ("בפמו".includes(next.char) || units.length > 4);
-    return isPrefix || ("דטת".includes(unit.char) && "דטת".includes(next.char));
+    if ("אהע".includes(next.char) || (unit.char === "ב" && "מפ".includes(next.char))) return true;
+    if ("דטת".includes(unit.char)) return "דטתצ".includes(next.char);
+    return "ילמנרו".includes(unit.char) && !(isForeign && next.char === "י");
   }
-  const followsCluster = units[at - 1]?.vowel === SHVA && previous?.vowel === "";
-  return followsCluster && at > 1 && !isForeignCluster(units, at);
+  // Loan words keep three consonants together, which Hebrew's own words never do.
+  const followsCluster = at > 1 && units[at - 1]?.vowel === SHVA && previous?.vowel === "";
+  return followsCluster && !isForeign;
 }
 
-/** אַנְגְּלִית and אֶלֶקְטְרוֹן keep three consonants together, which the verbs and plurals of Hebrew never do. */
-function isForeignCluster(units: readonly Unit[], at: number): boolean {
-  const cluster = units.slice(at - 1, at + 2).map(({ char }) => char);
-  return (
-    /^(?:נ[גדטקס][לרפט]|[סקפ]ט[רי]|קס[פטק]|מ[פב][לר]|ר[קטג][טסרל])$/.test(cluster.join("")) && !hasVerbShape(units)
-  );
+/** A silent ע or א inside a word repeats the vowel before it, as in מַעְגָּל, but not before a verb's ending. */
+function echoesVowel(units: readonly Unit[], at: number, previous: Sound | undefined): boolean {
+  const next = units[at + 1];
+  if (!"אע".includes(units[at]?.char ?? "") || !next || !["a", "e"].includes(previous?.vowel ?? "")) return false;
+  const endsSoon = units.length - at <= 3;
+  return !(endsSoon && ((next.char === "ת" && next.dagesh && next.vowel !== TSERE) || next.char === "נ"));
 }
 
-function hasVerbShape(units: readonly Unit[]): boolean {
-  const first = units[0];
-  return first !== undefined && "יתנמה".includes(first.char) && [HIRIK, SHVA].includes(first.vowel);
-}
-
-function soundAt(units: readonly Unit[], unit: Unit, at: number, previous: Sound | undefined): Sound {
+function soundAt(
+  units: readonly Unit[],
+  unit: Unit,
+  at: number,
+  previous: Sound | undefined,
+  isForeign: boolean,
+): Sound {
   if (at === 0 && isShuruk(unit)) return { consonant: "", vowel: "u" };
   if (isFurtive(units, at)) return { consonant: unit.char === "ח" ? "kh" : "", vowel: "a", furtive: true };
   if (unit.vowel === "" && "אה".includes(unit.char)) return { consonant: "", vowel: "" };
   const consonant = consonantOf(unit);
-  if (unit.vowel === SHVA) return { consonant, vowel: isShvaSaid(units, at, previous) ? "e" : "" };
+  if (unit.vowel === SHVA) {
+    if (echoesVowel(units, at, previous)) return { consonant, vowel: previous?.vowel ?? "" };
+    return { consonant, vowel: isShvaSaid(units, at, previous, isForeign) ? "e" : "" };
+  }
   return { consonant, vowel: unit.vowel === TSERE && unit.mater.includes("י") ? "ei" : vowelSound(unit.vowel) };
 }
 
-export function soundsByRule(units: readonly Unit[]): Sound[] {
+export function soundsByRule(units: readonly Unit[], isForeign = false): Sound[] {
   const sounds: Sound[] = [];
-  units.forEach((unit, at) => sounds.push(soundAt(units, unit, at, sounds.at(-1))));
+  units.forEach((unit, at) => sounds.push(soundAt(units, unit, at, sounds.at(-1), isForeign)));
   return sounds;
 }
 

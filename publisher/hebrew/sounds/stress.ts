@@ -34,11 +34,16 @@ const FOREIGN = anyOf(
   "C:[^אתך]:?$",
   "^C:C:",
   "[aA]אC[^$]*[טסקנלר]",
-  "iי?[סז]:[טםמ]",
+  "iי?[סז]:[טם]",
   "לoג",
   "ג\\*?:ר[aA]פ",
-  "(?:C[aAeEiou]י?(?:C:)?){2}C:יAה$",
-  "[צס]:יAה$",
+  "(?:[aAEou]|iי|C:|C[aAeEiou].*[ei])C:י(?:Aה|o)$",
+  // Clusters and runs of open syllables that no Hebrew pattern makes
+  "[^י]:[טקגפ]\\*?:[רלטס]",
+  "[aAeiou]י?נ:[טקג]\\*?(?::|[aAeiou].*[aAeEiou])",
+  "^(?![הותמניש])(?!.*[חעה].)C(?:A|o|iי|E|e)(?![א-ת]\\*)C(?:[Aoe]|[iE]י)C[aAeEiou]",
+  "^(?![הותמניש])(?!.*[חע])(?=.*[טסקג])(?!.*iי\\*)(?:C[aAeEiou]י?(?:C:)?){3}C[aAeEiou]",
+  "^(?![הותמניש])(?!.*[חע])(?!.*iי\\*)C[ou]C:C[aAeEiou]י?(?:C:)?C[aAeEiou]",
   "(?:C[aAeEiou]י?.*){2}iיקAה$",
 );
 
@@ -46,27 +51,29 @@ const PENULTIMATE = anyOf(
   // Segolates: סֵפֶר, בֹּקֶר, רַכֶּבֶת, פֶּרַח, נַעַר, בַּיִת, and duals
   "[eEoA][א-ת]e(?:[^ה\\w]|ה\\*):?$",
   "(?:e|(?<!^[יתאנ])E(?!ר))[א-ת]a[חע]$",
-  "[aA][הח]a[^ה]:?$",
-  "[aA]עa[^ה]:?$",
+  "a[החע]a[^ה]:?$",
+  "(?<!C[aAi:])CA[החע]a[^הת]:?$",
+  "o[אהחע]a[^ה]:?$",
+  "^CeCa[חע]$",
   "[aA]י\\*?i[^י]:?$",
-  "(?<!ב)eCiי$",
+  "^(?:[הבל][ae])?[^ב]\\*?eCiי$",
   // Verb endings
   "(?:[aeEo]C:|[aeEi]י|[AE]א|[ao][נת]?(?=[נת]\\*))(?:ת\\*?(?:iי|A)|נ\\*?u)$",
-  "(?:[aeEo]C:|eי)נ\\*?Aה$",
+  "ת.*(?:[aeEo]C:|eי)נ\\*?Aה$",
   "^.{0,8}(?:[היתנא][ia]C:|[היתנא][eEaAo]|ה[ei]C\\^|[יתנא]aC\\^|הi)Ciי[^י]\\*?u$",
   "ה(?:[ie]C[:^]|[iEo])Ciי[^י]Aה$",
   // Pronoun suffixes
   "(?:[EA]י?|e)נ\\*?u$",
   "eי?(?:ךA|הA|נ\\*Aה|נ\\*iי)$",
   "[AEi]י?הu$",
-  "C.*C.*[aE]נiי$",
+  "C.*C.*C[aE]נiי$",
 );
 
-/** Verbs such as נָהַג and בָּחַר are pointed like a segolate in pause. */
-const PAST_VERB = anyOf("^(?:[וש]\\*?[:e])?CA[החע]a[^ה]:?$");
+/** Verbs such as בָּחַר are pointed like a segolate in pause, and adjectives such as מֶמְשַׁלְתִּי like a verb. */
+const ONLY_LOOKS_PENULTIMATE = anyOf("^(?:[וש]\\*?[:e])?CA[החע]a[^ה]:?$", "^(?:הa)?מ\\*?[aei]C:CaC:ת\\*iי$");
 
 const FOREIGN_STRESS: [RegExp, number][] = [
-  [anyOf("iיקAה$"), 2],
+  [anyOf("iיקAה$", "iיסiימo$"), 2],
   [anyOf("iיז:ם:?$"), 0],
   [anyOf("[Aa]ה$", "[oi]י?$", "e[רלן]$", "uס$", "iי[םת]$", "oת$"), 1],
 ];
@@ -75,19 +82,21 @@ export function looksForeign(units: readonly Unit[]): boolean {
   return units.some(({ geresh }) => geresh) || FOREIGN.test(outline(units));
 }
 
-/** Where the stress falls in a word that no entry explains, as the count of full vowels after it. */
-export function guessVowelsAfterStress(units: readonly Unit[]): number {
-  const text = outline(units);
-  if (looksForeign(units)) {
-    const foreign = FOREIGN_STRESS.find(([ending]) => ending.test(text));
-    if (foreign) return foreign[1];
-  }
-  if (PENULTIMATE.test(text) && !PAST_VERB.test(text)) return 1;
-  // A holam without a vav tells the noun אֹרַח from the verb בּוֹרַח.
+/** A holam without a vav marks a segolate such as נֹסַח or קֹשִׁי, which tells it from נוֹדַע and קוֹלִי. */
+function isSegolateInO(units: readonly Unit[]): boolean {
   const [last, beforeLast] = fullVowelIndexes(units)
     .reverse()
     .map((at) => units[at]);
-  const hasGuttural = last && ("החע".includes(last.char) || "חע".includes(units.at(-1)?.char ?? ""));
-  const isSegolate = beforeLast?.vowel === HOLAM && !beforeLast.char.startsWith("נ") && last?.vowel === PATAH;
-  return isSegolate && hasGuttural ? 1 : 0;
+  if (beforeLast?.vowel !== HOLAM || !last) return false;
+  if (last.vowel === PATAH)
+    return "חעה".includes(units.at(-1)?.char ?? "") && (beforeLast.mater === "" || beforeLast.char !== "נ");
+  return beforeLast.mater === "" && last.vowel === HIRIK && last === units.at(-1) && beforeLast === units.at(-2);
+}
+
+/** Where the stress falls in a word that no entry explains, as the count of full vowels after it. */
+export function guessVowelsAfterStress(units: readonly Unit[]): number {
+  const text = outline(units);
+  const foreign = looksForeign(units) ? FOREIGN_STRESS.find(([ending]) => ending.test(text)) : undefined;
+  if (foreign) return foreign[1];
+  return Number(isSegolateInO(units) || (PENULTIMATE.test(text) && !ONLY_LOOKS_PENULTIMATE.test(text)));
 }

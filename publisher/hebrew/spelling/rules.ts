@@ -23,6 +23,8 @@ function takesYodForHirik(units: readonly Unit[], at: number): boolean {
   const [before, unit, next] = [units[at - 1], units[at], units[at + 1]];
   if (!next || next.vowel === "" || next.char === "י" || (unit?.char === "י" && before)) return false;
   if (next.vowel === SHVA) return next.dagesh && at + 2 < units.length;
+  const isFourLetterRoot = isHataf(next.vowel) && units.slice(at).filter((later) => !isSilent(later)).length > 3;
+  if (isFourLetterRoot) return false;
   const isHifil = unit?.char === "ה" && next.vowel === HIRIK && next.mater === "י";
   return !isHifil;
 }
@@ -34,7 +36,7 @@ export function isTsereForHirik(units: readonly Unit[], at: number): boolean {
   if (at > 1 || (at === 1 && unit.char !== "ה")) return false;
   if (next.vowel === KAMATZ) return [TSERE, SEGOL, SHVA, HOLAM, PATAH].includes(third.vowel) || isHataf(third.vowel);
   if (next.vowel === KUBUTZ) return true;
-  return next.vowel === TSERE && (next.char !== "ר" || !"איתנ".includes(unit.char));
+  return next.vowel === TSERE && unit.char !== "ה" && (next.char !== "ר" || !"איתנ".includes(unit.char));
 }
 
 function doublesYod(units: readonly Unit[], unit: Unit, at: number): boolean {
@@ -42,8 +44,11 @@ function doublesYod(units: readonly Unit[], unit: Unit, at: number): boolean {
   if (!before || before.mater !== "" || [HOLAM, KUBUTZ].includes(before.vowel)) return false;
   if (!next) return before.char !== "י" && (before.vowel === PATAH || before.vowel === KAMATZ);
   if ([HOLAM, KUBUTZ].includes(unit.vowel) || (at === 1 && before.char === "י")) return false;
+  const endsName = next.char === "ה" && next.vowel === KUBUTZ;
+  if (next.char === "י" || endsName) return false;
   if (isSilent(next)) return before.vowel === HIRIK;
-  const isLikeBayit = unit.vowel === HIRIK && !unit.dagesh && at + 2 === units.length && !"םך".includes(next.char);
+  const isLikeBayit =
+    unit.vowel === HIRIK && !unit.dagesh && at + 2 === units.length && (at === 1 || !"םןך".includes(next.char));
   return !isLikeBayit;
 }
 
@@ -58,8 +63,10 @@ export function spellByRule(units: readonly Unit[], sounds: readonly Sound[], ma
     const doublesVav = unit.char === "ו" && isInside && !followsVav && !isRounded && !unit.mater.includes("ו");
     const head = doublesVav ? "ו" : "";
     if (unit.mater !== "") return head + letters;
+    const endsInAv = at > 0 && unit.vowel === KAMATZ && at + 2 === units.length && units[at + 1]?.char === "ו";
     if (takesVav(units, unit, at, sounds[at])) return `${letters}ו`;
     const takesYod =
+      (endsInAv && units[at + 1]?.vowel === "") ||
       (unit.char === "י" && doublesYod(units, unit, at)) ||
       (unit.vowel === HIRIK && takesYodForHirik(units, at)) ||
       (mayBeTsereForHirik && isTsereForHirik(units, at));
