@@ -16,8 +16,6 @@ interface Row {
 
 const DELIMITERS = ["\t", ",", ";", "|"];
 const MAX_ROWS_ABOVE_HEADER = 50;
-/** Columns that teachers keep for themselves. Any other unknown name may be a misspelling, and so is refused. */
-const IGNORED_COLUMN = /^(notes?|comments?|#.*)?$/;
 
 const columnName = (cell: string): string => cleanCell(cell).toLowerCase().replace(/[_-]/g, " ");
 
@@ -36,13 +34,16 @@ function readRows(text: string, delimiter: string, preview = 0): Row[] {
   });
 }
 
+/** Teachers may keep columns of their own, but a name that starts like an absent column's is taken for a slip. */
 function headerProblems(columns: string[]): string[] {
-  const named = columns.filter((column) => !IGNORED_COLUMN.test(column));
-  return [
-    ...named.filter((name) => !COLUMNS.includes(name)).map((name) => `The column "${name}" is unknown.`),
-    ...named.filter((name, index) => named.indexOf(name) < index).map((name) => `The column "${name}" comes twice.`),
-    ...REQUIRED_COLUMNS.filter((name) => !named.includes(name)).map((name) => `The column "${name}" is missing.`),
-  ];
+  const absent = COLUMNS.filter((name) => !columns.includes(name));
+  const problems = columns.flatMap((name, index) => {
+    if (COLUMNS.includes(name)) return columns.indexOf(name) < index ? [`The column "${name}" comes twice.`] : [];
+    const meant = absent.filter((known) => known.slice(0, 3) === name.slice(0, 3));
+    return meant.length > 0 ? [`The column "${name}" is unknown. Is it "${meant.join('" or "')}"?`] : [];
+  });
+  const missing = absent.filter((name) => REQUIRED_COLUMNS.includes(name));
+  return [...problems, ...missing.map((name) => `The column "${name}" is missing.`)];
 }
 
 function readEntry({ cells, hasBrokenQuotes }: Row, columns: string[]): DictionaryEntry | string[] {

@@ -9,7 +9,7 @@ export const REQUIRED_COLUMNS = ["id", "lemma", "plain", "translit", "pos", "def
 
 const DEFAULT_FREQUENCY = 5;
 const MAX_CELL_LENGTH = 1_000;
-const HEBREW = /^[א-ת][א-ת\u05B0-\u05C7׳״ ]*$/;
+const HEBREW = /^[א-ת][\u05B0-\u05C7א-ת׳״ ]*$/;
 const NIKUD = /[\u05B0-\u05BC\u05C7]/;
 const VARIANT = "variant";
 const EXCEPTION_KEYS = new Set([
@@ -82,8 +82,8 @@ const cellsSchema = z.object({
   pos: oneOf(WORD_CLASSES),
   definitions: text.transform(splitOn(/;(?![^(]*\))/)).refine((senses) => senses.length > 0, "is empty"),
   frequency: text
-    .regex(/^[1-5]([.,]0+)?$/, "must be 1, 2, 3, 4 or 5")
-    .transform((band) => parseInt(band, 10))
+    .transform(Number)
+    .pipe(z.literal([1, 2, 3, 4, 5], "must be 1, 2, 3, 4 or 5"))
     .default(DEFAULT_FREQUENCY),
   gender: oneOf(["m", "f", "mf"]).optional(),
   plural: pointedOrNone.optional(),

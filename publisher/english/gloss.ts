@@ -17,7 +17,8 @@ const WITH_PRONOUN: [sense: RegExp, gloss: (pronoun: EnglishPronoun, sense: stri
   [/^here is$/, toBe],
   [/^(-?self|myself|oneself|itself)$/, ({ reflexive }) => reflexive],
   [/^alone$/, ({ reflexive }) => `by ${reflexive}`],
-  [/^at the home of$/, ({ possessive }) => `at ${possessive} place`],
+  [/^there is$/, ({ agreement }) => (agreement === 2 ? "there is" : "there are")],
+  [/^\w+ the (home|sake|part|help) of$/, ({ possessive }, sense) => sense.replace(/the (\w+) of/, `${possessive} $1`)],
 ];
 const TAKES_NO_OBJECT = /^(ago|in order to|while|although|than)$/;
 
@@ -28,10 +29,11 @@ function withPronoun(entry: DictionaryEntry, sense: string, pronoun: EnglishPron
 }
 
 function inflectSense(entry: DictionaryEntry, sense: string, grammar: Grammar): string | undefined {
-  const isNoun = entry.pos === "noun" || (entry.pos === "number" && grammar.suffix === undefined);
+  const isCountedNumber = entry.pos === "number" && (grammar.number === "pl" || grammar.number === "dual");
   if (entry.pos === "verb") return inflectVerbPhrase(sense, grammar);
-  if (entry.pos === "noun" && sense !== "") return inflectNounPhrase(sense, grammar, entry.plural === entry.lemma);
-  if (isNoun && (grammar.number === "pl" || grammar.number === "dual")) return inflectNounPhrase(sense, grammar, false);
+  if (sense !== "" && (entry.pos === "noun" || isCountedNumber)) {
+    return inflectNounPhrase(sense, grammar, entry.plural === entry.lemma);
+  }
   if (grammar.suffix) return withPronoun(entry, sense, englishPronoun(grammar.suffix));
   return sense === "" ? undefined : sense;
 }

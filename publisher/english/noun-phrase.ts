@@ -1,10 +1,6 @@
-import pluralize from "pluralize";
 import type { Grammar } from "@/domain/wire/content";
+import { HEAD_NOUN, pluralOf } from "./plural";
 import { englishPronoun } from "./pronouns";
-
-/** The word before the first preposition is the one that counts: chiefs of staff, mothers-in-law. */
-const HEAD_NOUN = /[a-z]+(?=[ -](?:of|in|for|to|on|at|with|by|from|after|between|against|per|who|that)[ -]|$)/i;
-const CANNOT_COUNT = /^(the|being|one|this|that) | (and|or) |[/.]|[ -](up|out|off|down|over|in|on|by|away|back)$/;
 
 const FEMININE: Record<string, string> = {
   boy: "girl",
@@ -20,6 +16,10 @@ const FEMININE: Record<string, string> = {
   actor: "actress",
   hero: "heroine",
   widower: "widow",
+  monk: "nun",
+  god: "goddess",
+  emperor: "empress",
+  guy: "young woman",
 };
 
 function feminineOf(noun: string): string | undefined {
@@ -27,10 +27,6 @@ function feminineOf(noun: string): string | undefined {
     Object.hasOwn(FEMININE, head) ? (FEMININE[head] ?? head) : head.replace(/(?<!hu|ger|ro)man$/i, "woman"),
   );
   return feminine === noun ? undefined : feminine;
-}
-
-function pluralOf(noun: string): string | undefined {
-  return CANNOT_COUNT.test(noun) ? undefined : noun.replace(HEAD_NOUN, (head) => pluralize.plural(head));
 }
 
 /** Inflects a phrase such as "head teacher". The definition of a noun that is only plural is already as it should be. */

@@ -2,7 +2,7 @@ import gerunds from "english-verbs-gerunds/dist/gerunds.json";
 import { getConjugation, mergeVerbsData } from "english-verbs-helper";
 import irregulars from "english-verbs-irregular/dist/verbs.json";
 import type { Grammar } from "@/domain/wire/content";
-import { englishPronoun } from "./pronouns";
+import { type EnglishPronoun, englishPronoun } from "./pronouns";
 
 const VERBS = mergeVerbsData(irregulars, gerunds);
 
@@ -14,9 +14,29 @@ for (const [verb, [past, , gerund]] of Object.entries(VERBS)) {
   }
 }
 
+/** Where the library's first choice is a rare form. */
+const USUAL_PAST = {
+  awake: "awoke",
+  bet: "bet",
+  dive: "dived",
+  shine: "shone",
+  spit: "spat",
+  stink: "stank",
+  sweat: "sweated",
+};
+for (const [verb, past] of Object.entries(USUAL_PAST)) VERBS[verb] = [past, null, null];
+
 /** A second verb would need inflecting too, and a modal or a leading adverb cannot be inflected. */
-const CANNOT_INFLECT =
-  /^(can|may|must|should|not|never)\b|^(?!(re|ap|com|im|multi|sup)p?ly|fly|rely|rally|bully)\w+ly |\/|^\S+ (and|or) /;
+const CANNOT_INFLECT = /^(can|may|must|should|not|never)\b|^(?!(fly|rely|rally|bully|\w+ply) )\w+ly |\/|^\S+ (and|or) /;
+const LIES_DOWN = /^lie (down|back|low|in|on)\b/;
+
+function inflectFirstWord(phrase: string, isPast: boolean, agreement: EnglishPronoun["agreement"]): string {
+  return phrase.replace(/^\S+/, (verb) => {
+    if (isPast && verb === "lie") return LIES_DOWN.test(phrase) ? "lay" : "lied";
+    if (!isPast && agreement === 2 && verb.endsWith("s")) return `${verb}es`;
+    return getConjugation(VERBS, verb, isPast ? "SIMPLE_PAST" : "SIMPLE_PRESENT", agreement, {});
+  });
+}
 
 function subjectOf(grammar: Grammar): string {
   const { person, gender, number } = grammar;
@@ -38,8 +58,6 @@ export function inflectVerbPhrase(infinitive: string, grammar: Grammar): string 
   if (tense === "imperative") return `${personal}!`;
   if (tense === "future") return `${subjectOf(grammar)}will ${personal}`;
 
-  const inflected = personal.replace(/^\S+/, (verb) =>
-    getConjugation(VERBS, verb, tense === "past" ? "SIMPLE_PAST" : "SIMPLE_PRESENT", agreement, {}),
-  );
+  const inflected = inflectFirstWord(personal, tense === "past", agreement);
   return grammar.construct ? `those who ${inflected}` : subjectOf(grammar) + inflected;
 }

@@ -107,7 +107,9 @@ function imperativeBeforeVowel(stem: Stem, kind: StemKind): Stem {
   const open = beforeVowel(stem, kind);
   const startsWithShva = at(stem, 0).vowel === SHVA || isHataf(at(stem, 0).vowel);
   if (kind !== "reducesVowel" || stem.length !== 3 || !startsWithShva) return open;
-  return change(open, 0, { vowel: isGuttural(at(stem, 1)) ? PATAH : HIRIK });
+  if (!isGuttural(at(stem, 1))) return change(open, 0, { vowel: HIRIK });
+  if (at(stem, 0).char !== "א") return change(open, 0, { vowel: PATAH });
+  return change(change(open, 0, { vowel: SEGOL }), 1, { vowel: HATAF_SEGOL });
 }
 
 /** The passive binyanim have none, and neither has a verb without an infinitive, such as יָכֹל. */

@@ -1,9 +1,12 @@
+import { stripNikud } from "@/domain/nikud";
 import type { Grammar } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
+import { KAMATZ, SEGOL } from "../letters";
 import { NONE } from "./cells";
 import { inheritKamatzKatan, markKamatzKatan } from "./kamatz-katan";
-import { endsInHelpingVowel, stressFromTranslit, stressKeptFrom } from "./stress";
+import { at, lastVowel, readStem } from "./stem";
+import { countFullVowels, endsInHelpingVowel, stressFromTranslit, stressKeptFrom } from "./stress";
 
 const LOAN_PLURAL_WITH_HEBREW_STRESS = /\u05B8\u05BC?או\u05B9ת$/;
 
@@ -31,8 +34,17 @@ export class Headword {
   /** Another pointing of the lemma. */
   variant(nikud: string, grammar: Grammar): InflectedForm {
     const marked = markKamatzKatan(nikud, this.entry.translit);
-    const vowelsAfterStress = stressKeptFrom(this.nikud, this.stress, marked);
-    return { nikud: marked, vowelsAfterStress, grammar, secondary: true };
+    return { nikud: marked, vowelsAfterStress: this.stressOfVariant(marked), grammar, secondary: true };
+  }
+
+  private stressOfVariant(nikud: string): number {
+    const addsUnstressedHe = nikud.endsWith("ה") && stripNikud(nikud).length > stripNikud(this.nikud).length;
+    if (this.keepsStress || (addsUnstressedHe && this.entry.pos === "adverb")) {
+      return stressKeptFrom(this.nikud, this.stress, nikud);
+    }
+    if (this.stress === 0) return Number(lastVowel(readStem(nikud)) === SEGOL && endsInHelpingVowel(nikud));
+    const losesHelpingVowel = endsInHelpingVowel(this.nikud) && lastVowel(readStem(nikud)) === KAMATZ;
+    return losesHelpingVowel ? 0 : Math.min(this.stress, Math.max(0, countFullVowels(nikud) - 1));
   }
 
   private stressOf(nikud: string): number {
@@ -42,6 +54,8 @@ export class Headword {
     if (this.keepsStress && !LOAN_PLURAL_WITH_HEBREW_STRESS.test(nikud)) {
       return stressKeptFrom(lastWord(this.nikud), this.stress, lastWord(nikud));
     }
-    return Number(endsInHelpingVowel(nikud));
+    // The construct מוֹפַע only looks like שֹׁבַע. One that takes a helping vowel opens with a segol: כֶּתֶף, צֶלַע.
+    const isShortenedLemma = this.stress === 0 && stripNikud(nikud) === stripNikud(this.nikud);
+    return Number(endsInHelpingVowel(nikud) && (!isShortenedLemma || at(readStem(nikud), -3).vowel === SEGOL));
   }
 }

@@ -43,7 +43,9 @@ export function inheritKamatzKatan(markedLemma: string, form: string): string {
       if (current.vowel !== KAMATZ || char !== current.char) return current;
       const next = at(letters, index + 1).vowel;
       const isClosed = next === SHVA || next === HATAF_KAMATZ || index === letters.length - 2;
-      const isShortened = vowel === HOLAM && (isClosed || (index === 0 && endsInHelpingVowel(markedLemma)));
+      const hasLostVav = vowel === "" && at(source, index + 1).vowel === HOLAM && next === SHVA;
+      const isShortened =
+        (vowel === HOLAM || hasLostVav) && (isClosed || (index === 0 && endsInHelpingVowel(markedLemma)));
       return vowel === KAMATZ_KATAN || isShortened ? { ...current, vowel: KAMATZ_KATAN } : current;
     }),
   );

@@ -78,7 +78,7 @@ export function inflectNoun(word: Headword): InflectedForm[] {
     const grammar = { ...gender, number: "pl" } as const;
     const listed = word.given(entry.pluralConstruct ?? (isOnlyPlural ? entry.construct : undefined));
     const construct = listed ?? regularPluralConstruct(plural);
-    const series = word.keepsStress ? {} : pluralPossessives(plural, construct);
+    const series = word.keepsStress ? {} : pluralPossessives(plural, construct, word.given(entry.my));
     forms.push(...withConstruct(word, plural, construct, grammar));
     forms.push(...suffixedForms(isOnlyPlural ? withExceptions(series, entry) : series, grammar));
   }
@@ -102,6 +102,10 @@ export function inflectAdjective(word: Headword): InflectedForm[] {
     if (stem && !mayShorten(stem)) {
       forms.push(secondary(word.form(regularPluralConstruct(plural), { ...grammar, construct: true })));
     }
+  }
+  // A people's name has a shorter plural for the people themselves: הַצָּרְפָתִים.
+  if (beforeEe && /^[A-Z]/.test(entry.definitions[0] ?? "")) {
+    forms.push(secondary(word.form(attach(beforeEe, [HIRIK, "ים"]), { gender: "m", number: "pl" })));
   }
   return [...forms, ...feminineForms(word, unlisted(entry.feminine, "ית"), plural)];
 }

@@ -52,7 +52,7 @@ function stemBeforeConsonant({ binyan, past }: Verb): Stem {
     return change(withLastVowel(past, binyan === "paal" || binyan === "piel" ? HIRIK : TSERE), -1, { char: "י" });
   }
   if (endsInAlef(past)) return binyan === "paal" ? past : withLastVowel(past, TSERE);
-  return withLastVowel(past, lastVowel(past) === HOLAM ? HOLAM : PATAH);
+  return lastVowel(past) === HOLAM ? past : withLastVowel(past, PATAH);
 }
 
 /** An open first syllable shortens as the stress moves away from it: כְּתַבְתֶּם, הֲקַמְתֶּם. */
@@ -67,9 +67,10 @@ function shortenFirstSyllable({ binyan, past }: Verb, stem: Stem): Stem {
 function withEnding(verb: Verb, stem: Stem, { key, hard, afterVowel, takesStress }: PastEnding): Spellings {
   const join = (base: Stem) =>
     endsInSilentHe(verb.past) || endsInAlef(verb.past) ? attach(base, ["", afterVowel]) : attachConsonant(base, hard);
-  if (key === "past.2fs" && endsInGuttural(verb.past)) return [attach(stem, [PATAH, hard]), join(stem)];
+  if (key === "past.2fs" && endsInGuttural(verb.past)) return [join(stem), attach(stem, [PATAH, hard])];
   if (!takesStress) return [join(stem)];
-  const shortened = shortenFirstSyllable(verb, lastVowel(stem) === HOLAM ? withLastVowel(stem, KAMATZ_KATAN) : stem);
+  const hasBareHolam = lastVowel(stem) === HOLAM && !hasVowelLetter(stem);
+  const shortened = shortenFirstSyllable(verb, hasBareHolam ? withLastVowel(stem, KAMATZ_KATAN) : stem);
   return [join(shortened), join(stem)];
 }
 
@@ -81,7 +82,8 @@ function linkedStem(verb: Verb): Stem | undefined {
     return shortenFirstSyllable(verb, doubleLast(binyan === "hifil" ? withLastVowel(past, HIRIK) : past));
   }
   if (binyan === "hifil" && hasOpenPrefix(past)) return shortenFirstSyllable(verb, past);
-  if (binyan !== "nifal" || !hasVowelLetter(past) || at(past, 0).vowel === HIRIK) return undefined;
+  if (binyan !== "nifal" || !hasVowelLetter(past)) return undefined;
+  if (at(past, 0).vowel === HIRIK) return past;
   return reduceFirstVowel([...past.slice(0, -2), letter("ו", "", true), at(past, -1)]);
 }
 

@@ -1,6 +1,7 @@
 import type { Grammar } from "@/domain/wire/content";
 import type { InflectedForm } from "../inflected-form";
-import { KAMATZ, PATAH, SEGOL, TSERE } from "../letters";
+import { KAMATZ, PATAH, SEGOL, SHVA, TSERE } from "../letters";
+import { NONE } from "./cells";
 import type { Headword } from "./headword";
 import {
   stemBefore,
@@ -12,58 +13,64 @@ import {
   stemBeforeIm,
   stemBeforeOt,
 } from "./nominal-endings";
-import { at, attach, consonants, endsInAlef, lastVowel, readStem, type Stem, withLastVowel } from "./stem";
+import { at, attach, change, consonants, endsInAlef, lastVowel, readStem, type Stem, withLastVowel } from "./stem";
+import { endsInHelpingVowel } from "./stress";
 import { pluralSeries, type Series, singularSeries, suffixedForms, vowelSeries, withExceptions } from "./suffixes";
 
-/** מִשְׁפַּחַת has no place here: only a construct in ־ַת that stands for ־ָה does. */
+/** A noun in ־ָה follows its construct: אַדְמַת gives אַדְמָתִי, and מִשְׁטֶרֶת gives מִשְׁטַרְתִּי. */
 export function feminineSeries(construct: string): Series {
-  const heavyStem = readStem(construct);
-  return singularSeries(withLastVowel(heavyStem, KAMATZ), { heavyStem });
+  const stem = readStem(construct);
+  if (endsInHelpingVowel(construct)) {
+    return singularSeries(change(change(withLastVowel(stem, SHVA), -3, { vowel: PATAH }), -1, { dagesh: true }));
+  }
+  return stemBefore(construct, PATAH, "ת") ? singularSeries(withLastVowel(stem, KAMATZ), { heavyStem: stem }) : {};
 }
 
-/** Where the dictionary gives no form with "my", the stem is the plural's, or else the lemma unchanged. */
+const ENDS_IN_VOWEL = /(ה|ו[\u05B9\u05BC]|(?<!ו\u05BC)י)$/;
+
+/** Where the dictionary gives no form with "my", the stem is the plural's, or else the construct's. */
 function unlistedStem(word: Headword, construct: string): Stem | undefined {
+  if (word.stress > 0 || ENDS_IN_VOWEL.test(word.nikud)) return undefined;
   const lemma = readStem(word.nikud);
+  if (at(lemma, -2).char === "א" && lastVowel(lemma) === "") return lemma;
   const plural = word.given(word.entry.plural);
   const pluralStem = stemBeforeIm(plural) ?? stemBeforeOt(plural);
-  const endsInVowel = "הוי".includes(at(lemma, -1).char) && !at(lemma, -1).dagesh;
-  if (word.stress > 0) return undefined;
-  if (pluralStem && consonants(pluralStem) === consonants(lemma) && at(lemma, -2).vowel !== "") return pluralStem;
-  if (endsInVowel || at(lemma, -1).char === "ו") return undefined;
+  if (pluralStem && consonants(pluralStem) === consonants(lemma) && lastVowel(lemma) !== "") return pluralStem;
   const stem = readStem(construct);
   return lastVowel(lemma) === KAMATZ && stem.length === lemma.length ? withLastVowel(stem, KAMATZ) : stem;
 }
 
 function seriesFromStem(word: Headword, stem: Stem, construct: string): Series {
   const shortened = readStem(construct);
-  const isShortened = lastVowel(stem) === KAMATZ && !endsInAlef(stem) && consonants(shortened) === consonants(stem);
+  const isShortened = lastVowel(stem) === KAMATZ && consonants(shortened) === consonants(stem);
+  const lemma = readStem(word.nikud);
+  const hasLostDagesh = endsInAlef(stem) && at(lemma, -2).dagesh && !at(stem, -2).dagesh;
   return singularSeries(stem, {
-    heavyStem: isShortened ? shortened : stem,
-    hasLostTsere: word.stress === 0 && lastVowel(readStem(word.nikud)) === TSERE,
+    heavyStem: isShortened ? withLastVowel(stem, lastVowel(shortened)) : stem,
+    hasLostTsere: word.stress === 0 && lastVowel(lemma) === TSERE && !hasLostDagesh,
   });
 }
 
+/** מַעֲשֵׂהוּ and שָׂדֶהָ, beside the מַעֲשׂוֹ of everyday Hebrew. */
+function seriesAfterEh(stem: Stem): Series {
+  const series = singularSeries(stem);
+  return {
+    ...series,
+    "3ms": [attach(stem, [TSERE, "הוּ"]), ...(series["3ms"] ?? [])],
+    "3fs": [attach(stem, [SEGOL, "הָ"]), ...(series["3fs"] ?? [])],
+  };
+}
+
 function singularPossessives(word: Headword, construct: string): Series {
+  if (word.entry.my === NONE) return {};
   const my = word.given(word.entry.my);
+  const listed = stemBeforeEe(my);
   if (my !== undefined && stemBeforeEe(construct) && !stemBeforeEe(word.nikud)) return vowelSeries(my, construct);
   const beforeEh = word.stress === 0 ? stemBeforeEh(word.nikud) : undefined;
-  if (beforeEh) {
-    const stem = stemBeforeEe(my) ?? stemBeforeEi(`${construct.slice(0, -1)}י`) ?? beforeEh;
-    const series = singularSeries(stem);
-    return {
-      ...series,
-      "3ms": [attach(stem, [TSERE, "הוּ"]), ...(series["3ms"] ?? [])],
-      "3fs": [attach(stem, [SEGOL, "הָ"]), ...(series["3fs"] ?? [])],
-    };
-  }
-  const listed = stemBeforeEe(my);
+  if (beforeEh) return seriesAfterEh(listed ?? beforeEh);
   if (listed) return seriesFromStem(word, listed, construct);
   if (word.keepsStress) return {};
-  if (stemBeforeAh(word.nikud)) {
-    return stemBefore(construct, PATAH, "ת") && word.form(construct, {}).vowelsAfterStress === 0
-      ? feminineSeries(construct)
-      : {};
-  }
+  if (stemBeforeAh(word.nikud)) return feminineSeries(construct);
   const stem = unlistedStem(word, construct);
   return stem ? seriesFromStem(word, stem, construct) : {};
 }
@@ -72,7 +79,7 @@ export function withSingularSuffixes(word: Headword, construct: string, grammar:
   return suffixedForms(withExceptions(singularPossessives(word, construct), word.entry), grammar);
 }
 
-export function pluralPossessives(plural: string, construct: string): Series {
+export function pluralPossessives(plural: string, construct: string, my: string | undefined): Series {
   if (stemBeforeOt(construct)) {
     const stem = readStem(construct);
     const series = pluralSeries(stem);
@@ -82,9 +89,10 @@ export function pluralPossessives(plural: string, construct: string): Series {
       "3fp": [...(series["3fp"] ?? []), attach(stem, [KAMATZ, "ן"])],
     };
   }
-  const stem = stemBeforeIm(plural);
+  const stem = stemBeforeAy(my) ?? stemBeforeIm(plural);
   const heavyStem = stemBeforeEi(construct);
-  return stem && heavyStem ? pluralSeries(stem, heavyStem) : {};
+  if (stem === undefined || stem.length < 2) return {};
+  return heavyStem ? pluralSeries(stem, heavyStem.length === stem.length ? heavyStem : stem) : {};
 }
 
 /** The suffixes of a preposition, a particle or a number, which follow its form with "me". */

@@ -40,6 +40,6 @@ export function endsInHelpingVowel(word: string): boolean {
   if (bearer.vowel === HIRIK) return bearer.char === "י" && (before.vowel === PATAH || before.vowel === KAMATZ);
   if (bearer.vowel === SEGOL) return [SEGOL, TSERE, HOLAM, KAMATZ].includes(before.vowel);
   if (bearer.vowel !== PATAH) return false;
-  if (isGuttural(bearer)) return before.vowel === PATAH || before.vowel === HOLAM;
+  if (isGuttural(bearer)) return before.vowel === PATAH || (before.vowel === HOLAM && last.char !== "ת");
   return endsInGuttural(stem) && [SEGOL, TSERE, HOLAM].includes(before.vowel);
 }

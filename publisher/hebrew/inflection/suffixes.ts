@@ -73,11 +73,11 @@ function heavySuffixes(construct: string): Series {
 
 /** The shapes in which each suffix leaves the stress on the syllable before it. */
 const UNSTRESSED_SUFFIX: Partial<Record<PronounKey, RegExp>> = {
-  "1s": /(\u05B6נ\u05B4\u05BC|כ\u05B8\u05BCמו\u05B9נ\u05B4)י$/,
+  "1s": /(\u05B6\u05BC?נ\u05B4\u05BC|כ\u05B8\u05BCמו\u05B9נ\u05B4)י$/,
   "2ms": /(?<![\u05B0-\u05B3][\u05BC\u05C1\u05C2]{0,2}׳?)ך\u05B8\u05BC?$/,
   "2fs": /י\u05B4ך\u05B0$/,
   "3ms": /[הנ]\u05BC?ו\u05BC$/,
-  "3fs": /(ה\u05B8|\u05B6נ\u05B8\u05BCה)$/,
+  "3fs": /(ה\u05B8|\u05B6\u05BC?נ\u05B8\u05BCה)$/,
   "1p": /$/,
 };
 

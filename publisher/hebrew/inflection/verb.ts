@@ -23,10 +23,13 @@ function stressOf(nikud: string, key: string, dropsHe: boolean): number {
   return Number(key === "present.fs" && endsInHelpingVowel(nikud));
 }
 
+/** Those who say כָּתַבְתֶּם for כְּתַבְתֶּם also keep the stress on the stem. */
+const isColloquialPlural = (nikud: string, key: string): boolean => /^past\.2.p/.test(key) && !nikud.includes("וֹת");
+
 function formsOfCell({ key, grammar, isLiterary }: VerbCell, spellings: Spellings, dropsHe: boolean): VerbForm[] {
   return [...new Set(spellings)].map((nikud, index) => ({
     nikud,
-    vowelsAfterStress: stressOf(nikud, key, dropsHe),
+    vowelsAfterStress: index > 0 && isColloquialPlural(nikud, key) ? 1 : stressOf(nikud, key, dropsHe),
     grammar,
     ...((isLiterary || index > 0) && { secondary: true }),
   }));
@@ -45,7 +48,7 @@ export function infinitiveForms({ exceptions }: DictionaryEntry, verb: Verb): In
   const byRule = verb.infinitive ? withEitherVowel(verb, verb.infinitive) : [];
   return (exceptionalForms(exceptions, "infinitive") ?? byRule).map((nikud, index) => ({
     nikud,
-    vowelsAfterStress: Number(verb.binyan === "paal" && endsInHelpingVowel(nikud)),
+    vowelsAfterStress: Number(nikud.endsWith("ת") && endsInHelpingVowel(nikud)),
     grammar: { tense: "infinitive" },
     ...(index > 0 && { secondary: true }),
   }));
