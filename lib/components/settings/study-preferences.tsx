@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { Switch, View } from "react-native";
+import { AUDIO_RATES } from "@/domain/wire/learner";
+import { useLearner } from "@/lib/hooks/use-learner";
+import { changePreferences, usePreferences } from "@/lib/stores/preferences";
+import { CORNER, themedStyles, useColors } from "@/lib/theme";
+import { Chip } from "../ui/chip";
+import { Section } from "../ui/section";
+import { EnglishText } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+import { DailyLimitField } from "./daily-limit-field";
+
+export function StudyPreferences() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const { db } = useLearner();
+  const { nikudOn, audioRate, dailyLimit } = usePreferences();
+  const setNikud = (on: boolean) => changePreferences(db, { nikudOn: on });
+  return (
+    <Section title={t("settings.studying")}>
+      <View style={styles.switchRow}>
+        {/* Widens the switch's target. A screen reader meets the switch alone. */}
+        <Touchable aria-hidden tabIndex={-1} style={styles.switchLabel} onPress={() => setNikud(!nikudOn)}>
+          <EnglishText>{t("settings.nikud")}</EnglishText>
+          <EnglishText variant="detail" color="quietText">
+            {t("settings.nikudDetail")}
+          </EnglishText>
+        </Touchable>
+        <Switch
+          aria-label={t("settings.nikud")}
+          value={nikudOn}
+          onValueChange={setNikud}
+          trackColor={{ false: colors.quietText, true: colors.primary }}
+          thumbColor={colors.primaryTint}
+          {...{ activeThumbColor: colors.primaryTint }}
+        />
+      </View>
+      <View style={styles.fields}>
+        <View role="group" aria-label={t("settings.audioSpeed")} style={styles.field}>
+          <EnglishText variant="detail" color="quietText">
+            {t("settings.audioSpeed")}
+          </EnglishText>
+          <View style={styles.rates}>
+            {AUDIO_RATES.map((rate) => (
+              <Chip
+                key={rate}
+                label={t("settings.rate", { rate: rate === 1 ? "1.0" : rate })}
+                selected={rate === audioRate}
+                onPress={() => changePreferences(db, { audioRate: rate })}
+              />
+            ))}
+          </View>
+        </View>
+        <DailyLimitField limit={dailyLimit} onChange={(limit) => changePreferences(db, { dailyLimit: limit })} />
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  switchRow: { flexDirection: "row", alignItems: "center", paddingRight: 16 },
+  switchLabel: { flex: 1, paddingHorizontal: 16, paddingVertical: 12, gap: 2 },
+  fields: { padding: 16, paddingTop: 4, gap: 16 },
+  field: { gap: 4 },
+  rates: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: CORNER.control,
+  },
+}));
