@@ -1,16 +1,14 @@
 import { once } from "node:events";
-import { open } from "node:fs/promises";
-import { createInterface } from "node:readline";
 import { Command } from "commander";
 import { libraryFolders, libraryOption, type LibraryFlag } from "../publisher-setup";
 
 async function analyze(path: string | undefined, flags: LibraryFlag): Promise<void> {
+  const { streamLines } = await import("@/publisher/files");
   const { openLexicon } = await import("@/publisher/library");
   const { analyzeLine } = await import("@/publisher/analyze-line");
 
-  const input = path === undefined || path === "-" ? process.stdin : (await open(path)).createReadStream();
   const lexicon = openLexicon(libraryFolders(flags));
-  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+  for await (const line of streamLines(path === "-" ? undefined : path)) {
     if (!process.stdout.write(`${JSON.stringify(analyzeLine(line, lexicon))}\n`)) await once(process.stdout, "drain");
   }
 }

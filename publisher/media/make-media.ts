@@ -53,7 +53,8 @@ export async function makeMedia(
   async function keep(recipes: string[], files: Uint8Array[], extension: "mp3" | "webp"): Promise<void> {
     const stored = await media.put(files.map((bytes, index) => ({ bytes, extension, recipe: recipes[index] })));
     recipes.forEach((recipe, index) => urls.set(recipe, stored[index] ?? ""));
-    onProgress?.((made += files.length), missing.length);
+    made += files.length;
+    onProgress?.(made, missing.length);
   }
 
   const { openSpeechPool } = await import("../speech/speech-pool");

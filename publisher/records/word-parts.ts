@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
-import type { Grammar, Token } from "@/domain/wire/content";
+import type { Token } from "@/domain/wire/content";
 import { glossForm } from "../english/gloss";
-import type { Candidate } from "../hebrew/analysis";
 import { sensesOf } from "../settling/sense-evidence";
 import type { Link } from "../settling/settled-text";
 import { asPrinted } from "./conjugation-rows";
@@ -10,39 +9,22 @@ function alternatives(glosses: readonly string[]): string {
   return [...new Set(glosses)].join(" / ");
 }
 
-function sharedGrammar([first, ...others]: readonly Grammar[]): Grammar | undefined {
-  const shared = Object.entries(first ?? {}).filter(
-    ([key, value]) =>
-      value !== undefined && others.every((other) => isDeepStrictEqual(other[key as keyof Grammar], value)),
-  );
-  return shared.length === 0 ? undefined : Object.fromEntries(shared);
-}
-
-/** "Song" is true of שִׁיר with or without a noun after it, so "song of" adds only doubt. */
-function withoutDoubtfulConstructs(forms: readonly Candidate[]): readonly Candidate[] {
-  const absolute = forms.filter(({ grammar }) => !grammar.construct);
-  return absolute.length > 0 ? absolute : forms;
-}
-
-/** Where the word could be several forms or senses, the gloss gives each, and the grammar only what they share. */
+/** Where the word could be several forms or senses, the gloss gives each, and the grammar is left out. */
 export function partsAndGrammar({ forms, meaning }: Link): Pick<Token, "parts" | "grammar"> {
   const [best] = forms;
   if (best === undefined) return {};
-  const splitAlike = forms.filter(
-    ({ stem, prefixes }) => stem === best.stem && prefixes.length === best.prefixes.length,
-  );
+  const splitAlike = forms.filter(({ prefixes }) => prefixes.length === best.prefixes.length);
   const senses = meaning === undefined ? sensesOf(best) : [meaning];
   const stemGlosses = senses.flatMap((sense) =>
-    withoutDoubtfulConstructs(splitAlike).map(({ entry, grammar }) => glossForm(entry, sense, grammar)),
+    splitAlike.map(({ entry, grammar }) => glossForm(entry, sense, grammar)),
   );
+  const prefixes = best.prefixes.map(({ text, gloss }, index) => ({
+    text,
+    gloss: alternatives(splitAlike.map((form) => form.prefixes[index]?.gloss ?? gloss)),
+  }));
+  const isKnown = forms.every((form) => isDeepStrictEqual(form.grammar, best.grammar));
   return {
-    parts: [
-      ...best.prefixes.map(({ text, gloss }, index) => ({
-        text,
-        gloss: alternatives(splitAlike.map(({ prefixes }) => prefixes[index]?.gloss ?? gloss)),
-      })),
-      { text: asPrinted(best.stem), gloss: alternatives(stemGlosses) },
-    ],
-    grammar: sharedGrammar(splitAlike.map(({ grammar }) => grammar)),
+    parts: [...prefixes, { text: asPrinted(best.stem), gloss: alternatives(stemGlosses) }],
+    grammar: isKnown && Object.keys(best.grammar).length > 0 ? best.grammar : undefined,
   };
 }

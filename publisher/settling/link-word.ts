@@ -7,16 +7,17 @@ import type { Link } from "./settled-text";
 
 const withoutStress = (translit: string) => translit.normalize("NFD").replace(/[^a-z]/g, "");
 
-function formsLike(best: Candidate, candidates: readonly Candidate[]): Candidate[] {
-  return candidates.filter(
-    ({ entry, nikud, translit }) => entry === best.entry && nikud === best.nikud && translit === best.translit,
-  );
-}
-
 export function sureLink({ sure, candidates }: AnalyzedWord): Link | undefined {
   const [best] = candidates;
   if (!sure || best === undefined) return undefined;
-  return { entry: best.entry, forms: formsLike(best, candidates), translit: best.translit };
+  return { entry: best.entry, forms: candidates.filter(({ entry }) => entry === best.entry), translit: best.translit };
+}
+
+/** The forms that a reading leaves possible. A reading that only corrects the sound of a lone form leaves that form. */
+function formsSaid(reading: string, forms: readonly Candidate[]): Candidate[] {
+  const exact = forms.filter(({ translit }) => translit === reading);
+  if (exact.length > 0) return exact;
+  return forms.filter(({ translit }) => forms.length === 1 || withoutStress(translit) === withoutStress(reading));
 }
 
 /** The publisher may name a sense by any one of its synonyms. */
@@ -34,20 +35,16 @@ export function chosenLink(
   word: AnalyzedWord,
   { entry, sense, reading }: { entry?: DictionaryEntry; sense?: string; reading?: string },
 ): Link {
-  const candidates = word.candidates.filter((candidate) => candidate.entry === entry);
-  const sounds = new Set(candidates.map(({ translit }) => translit));
-  const best =
-    candidates.find(({ translit }) => translit === reading) ??
-    candidates.find(({ translit }) => reading !== undefined && withoutStress(translit) === withoutStress(reading)) ??
-    (sounds.size === 1 || (reading === undefined && hasNikud(word.surface)) ? candidates[0] : undefined);
-
-  const translit = reading ?? best?.translit ?? (hasNikud(word.surface) ? word.translit : undefined);
+  const ofEntry = word.candidates.filter((candidate) => candidate.entry === entry);
+  const forms = reading === undefined ? ofEntry : formsSaid(reading, ofEntry);
+  const isSoundKnown = forms.length === 1 || hasNikud(word.surface);
+  const translit = reading ?? (isSoundKnown ? (forms[0]?.translit ?? word.translit) : undefined);
   if (translit === undefined) {
     throw new PublishingError(`Say how ${word.surface} is read: end this line with "| say" and its reading.`);
   }
   return {
     entry,
-    forms: best === undefined ? [] : formsLike(best, candidates),
+    forms,
     translit,
     meaning: entry === undefined || sense === undefined ? undefined : senseNamed(entry, sense),
   };

@@ -42,10 +42,13 @@ function wholeNumber(value: number, gender: Gender): string {
 }
 
 /**
- * Proposals for a whole number below a million: the feminine, which also counts and names years, then the masculine.
+ * Proposals for a number below a million: the feminine, which also counts and names years, then the masculine.
  * Only the publisher knows which the sentence needs.
  */
 export function numberReadings(digits: string): string[] {
+  const [, whole, tenths] = /^(\d+)\.(\d)$/.exec(digits) ?? [];
+  if (whole !== undefined && whole.length <= 6)
+    return [[whole, tenths].map((part) => wholeNumber(Number(part), "f")).join(" nekudá ")];
   if (!/^(0|[1-9]\d{0,5}|[1-9]\d{0,2},\d{3})$/.test(digits)) return [];
   const value = Number(digits.replace(",", ""));
   if (value === 2) return ["shtéi", "shnéi", "shtáyim", "shnáyim"];

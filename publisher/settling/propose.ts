@@ -3,22 +3,30 @@ import { hasNikud, proposedReadings } from "./readings";
 import { sensesOf, type SenseEvidence } from "./sense-evidence";
 
 const MAX_ENTRY_OPTIONS = 8;
+const RANK = { formShown: 0, senseShown: 1, commonestSense: 2, otherSense: 3, noEntry: 4, againstTheNikud: 5 };
 
-/** The choices for a word, as they are written after a box. Those that the translation bears out come first. */
+/** The choices for a word, as they are written after a box, the likeliest first. */
 export function optionsFor(word: AnalyzedWord, evidence: SenseEvidence): string[] {
-  const isSoundInDoubt = !hasNikud(word.surface) || word.candidates.some(({ translit }) => translit !== word.translit);
-  const options = word.candidates.flatMap((candidate) => {
+  const isVowelled = hasNikud(word.surface);
+  const isSoundInDoubt = !isVowelled || word.candidates.some(({ translit }) => translit !== word.translit);
+  const fitsNoEntry = isVowelled && word.candidates.every(({ translit }) => translit !== word.translit);
+
+  const entries = word.candidates.flatMap((candidate) => {
     const { entry, translit } = candidate;
     const shown = evidence.sensesShown(entry);
-    return sensesOf(candidate).map((sense, index) => ({
-      text: `${entry.id}: ${sense}${isSoundInDoubt ? ` | say ${translit}` : ""}`,
-      rank: shown.includes(sense) ? 0 : index === 0 ? 1 : 2,
-    }));
+    return sensesOf(candidate).map((sense, index) => {
+      const byDictionary = fitsNoEntry ? RANK.againstTheNikud : index === 0 ? RANK.commonestSense : RANK.otherSense;
+      const text = `${entry.id}: ${sense}${isSoundInDoubt ? ` | say ${translit}` : ""}`;
+      const byTranslation = evidence.formsShown([candidate], [sense]).length > 0 ? RANK.formShown : RANK.senseShown;
+      return { text, rank: shown.includes(sense) ? byTranslation : byDictionary };
+    });
   });
-  const entries = [...new Set(options.sort((a, b) => a.rank - b.rank).map(({ text }) => text))];
   const readings = proposedReadings(word);
-  return [
-    ...entries.slice(0, MAX_ENTRY_OPTIONS),
-    ...(readings.length > 0 ? readings : [""]).map((reading) => `no entry | say ${reading}`),
-  ];
+  const undefinedWord = (readings.length > 0 ? readings : [""]).map((reading) => {
+    return { text: `no entry | say ${reading}`, rank: RANK.noEntry };
+  });
+
+  const byRank = (a: { rank: number }, b: { rank: number }) => a.rank - b.rank;
+  const options = [...entries.sort(byRank).slice(0, MAX_ENTRY_OPTIONS), ...undefinedWord].sort(byRank);
+  return [...new Set(options.map(({ text }) => text))];
 }

@@ -1,10 +1,17 @@
-import { cleanHebrew } from "@/domain/nikud";
 import type { AnalyzedWord } from "../hebrew/analysis";
 import { PublishingError } from "../publishing-error";
 import { isSayable } from "../speech/phonemes";
 import { numberReadings } from "./number-reading";
 
 const ACUTE = "\u0301";
+/** A sign is no word, so the number beside it has to say it. */
+const UNIT_SIGNS: Partial<Record<string, string>> = {
+  "%": "akhúz",
+  "₪": "shékel",
+  $: "dólar",
+  "€": "yúro",
+  "°": "ma'alót",
+};
 const ENGLISH_SPELLINGS: [RegExp, string][] = [
   [/[^a-z]/g, ""],
   [/ph/g, "f"],
@@ -27,7 +34,7 @@ function withAcute(word: string): string {
 /** What the publisher wrote after "say", as a transliteration. */
 export function transliterateReading(reading: string, analyze: (text: string) => AnalyzedWord[]): string {
   if (/[א-ת]/.test(reading)) {
-    const words = analyze(cleanHebrew(reading));
+    const words = analyze(reading);
     const unread = words.find(({ translit, sure, surface }) => translit === undefined || (!sure && !hasNikud(surface)));
     if (unread !== undefined) throw new PublishingError(`Give ${unread.surface} its nikud, so that it can be read.`);
     return words.map(({ translit }) => translit).join(" ");
@@ -45,8 +52,11 @@ export function hasNikud(word: string): boolean {
 }
 
 /** Readings to offer for a word that gets no entry. */
-export function proposedReadings({ script, surface, translit }: AnalyzedWord): string[] {
-  if (script === "digits") return numberReadings(surface);
+export function proposedReadings({ script, surface, before, after, translit }: AnalyzedWord): string[] {
+  if (script === "digits") {
+    const unit = UNIT_SIGNS[/[%₪$€°]/.exec(before + after)?.[0] ?? ""];
+    return numberReadings(surface).map((number) => (unit === undefined ? number : `${number} ${unit}`));
+  }
   if (script === "hebrew") return translit === undefined ? [] : [translit];
   const sounds = ENGLISH_SPELLINGS.reduce((word, [from, to]) => word.replace(from, to), surface.toLowerCase());
   return [sounds.replace(/[aeiou]/, `$&${ACUTE}`).normalize("NFC")].filter(isSayable);

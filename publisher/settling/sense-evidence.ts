@@ -84,7 +84,18 @@ export class SenseEvidence {
     return rivals.length === 0 && sense !== undefined && this.sensesShown(entry).includes(sense) ? sense : undefined;
   }
 
+  /** Of forms that look alike, those whose English the translation holds. */
+  formsShown(forms: readonly Candidate[], senses: readonly string[]): Candidate[] {
+    return forms.filter(({ entry, grammar }) =>
+      senses.flatMap(synonymsOf).some((synonym) => this.holds(contentWordsOf(glossForm(entry, synonym, grammar)))),
+    );
+  }
+
+  private holds(words: readonly string[]): boolean {
+    return words.length > 0 && words.every((word) => this.translated.has(word));
+  }
+
   private wordingsFound(entry: DictionaryEntry, sense: string): string[][] {
-    return wordingsOf(entry, sense).filter((words) => words.every((word) => this.translated.has(word)));
+    return wordingsOf(entry, sense).filter((words) => this.holds(words));
   }
 }

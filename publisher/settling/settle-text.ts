@@ -64,6 +64,10 @@ function weighEvidence(word: SettledWord, evidence: SenseEvidence, isChosen: boo
   if (link?.entry === undefined) return;
   const [form] = link.forms;
   link.meaning ??= evidence.knownSense(link.entry, form ? sensesOf(form) : link.entry.definitions);
+  const [shown, rival] = link.forms.length > 1 ? evidence.formsShown(link.forms, link.entry.definitions) : [];
+  if (shown !== undefined && rival === undefined && link.translit === form?.translit) {
+    word.link = { ...link, forms: [shown], translit: shown.translit };
+  }
   if (!isChosen && expression === undefined && evidence.contradicts(link.entry, analysis.candidates)) delete word.link;
 }
 

@@ -5,7 +5,7 @@ import type { SourceSentence, WordNote } from "../source/source-text";
 /** How a word is read, once nothing about it is a guess. */
 export interface Link {
   entry?: DictionaryEntry;
-  /** The forms that look and sound alike, such as "you will write" and "she will write". */
+  /** The entry's forms that the word may be, the likeliest first: שָׁרָה is "she sang" or "sings". */
   forms: Candidate[];
   translit: string;
   meaning?: string;

@@ -23,7 +23,7 @@ function wordCount(text: string, word: RegExp): number {
 /** A sentence may name NASA, and a translation may quote a Hebrew word. */
 function isHebrew(text: string, expectsTranslation: boolean): boolean {
   const hebrewWords = wordCount(text, /[א-ת]\S*/g);
-  return expectsTranslation ? hebrewWords > wordCount(text, /[a-z]\S*/gi) : hebrewWords > 0;
+  return hebrewWords > 0 && (!expectsTranslation || hebrewWords >= wordCount(text, /[a-z]\S*/gi));
 }
 
 export function classifyLine(typed: string, expectsTranslation: boolean): SourceLine {

@@ -7,6 +7,7 @@ import { sentencesOf, type Located, type SourcePicture, type SourceSentence, typ
 
 export const MAX_SENTENCES = 2000;
 export const MAX_PICTURES = 50;
+const MAX_UNTRANSLATED_LISTED = 5;
 export const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
 
 /** Takes a file's lines in order. Each belongs to the sentence, word or picture above it. */
@@ -87,7 +88,7 @@ class SourceBuilder {
   }
 
   private addTranslation(text: string, line: number): void {
-    if (this.sentence === undefined && text === "") return;
+    if (this.sentence === undefined && (text === "" || this.awaitsTitle)) return;
     if (this.sentence === undefined || (this.sentence.translation ?? "") !== "") {
       throw new PublishingError(
         `"${text.slice(0, 40)}" is not a known field, and no Hebrew sentence above it needs a translation. ` +
@@ -116,9 +117,10 @@ class SourceBuilder {
 function* omissionsIn(source: SourceText): Generator<Problem> {
   if (source.title === undefined) yield { line: 1, message: 'The title is missing. Write it after "Title:".' };
   if (source.body.length === 0) yield { line: 1, message: "The file has no Hebrew sentences." };
-  for (const { line, translation = "" } of sentencesOf(source)) {
-    if (translation === "") yield { line, message: "This needs its translation on the next line." };
-  }
+  const untranslated = sentencesOf(source).filter(({ translation = "" }) => translation === "");
+  const listed = untranslated.length > MAX_UNTRANSLATED_LISTED ? untranslated.slice(0, 1) : untranslated;
+  const others = untranslated.length > listed.length ? `, and so do ${untranslated.length - 1} more sentences` : "";
+  for (const { line } of listed) yield { line, message: `This needs its translation on the next line${others}.` };
   for (const { line, caption = "" } of source.pictures) {
     if (caption === "") yield { line, message: 'This picture needs a "Caption:" line under it.' };
   }

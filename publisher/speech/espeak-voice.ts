@@ -1,6 +1,6 @@
 import type { Synthesizer } from "@echogarden/espeak-ng-emscripten";
 import { PublishingError } from "../publishing-error";
-import { phonemesOf } from "./phonemes";
+import { phonemesOf, type Phoneme } from "./phonemes";
 import { concatenate, trimSilence } from "./sound";
 import type { Phrase, Voice } from "./voice";
 
@@ -12,7 +12,7 @@ const LEANING_WORDS = new Set("et shel al el im min ki she ve u be ba le la ke m
 
 let starting: Promise<Synthesizer> | undefined;
 
-async function startSynthesizer(): Promise<Synthesizer> {
+export async function startSynthesizer(): Promise<Synthesizer> {
   const { default: createModule } = await import("@echogarden/espeak-ng-emscripten");
   const synthesizer = new (await createModule()).eSpeakNGWorker();
   synthesizer.set_voice("he");
@@ -29,13 +29,16 @@ function breathsOf(phrase: Phrase): Phrase[] {
   return [...breathsOf({ words: words.slice(0, middle), end: "," }), ...breathsOf({ words: words.slice(middle), end })];
 }
 
+export function phonemeText(words: readonly Phoneme[][]): string {
+  return `[[${words.map((word) => word.map(({ code }) => code).join("|")).join(" ")}]]`;
+}
+
 /** espeak misreads most Hebrew text, so it is given phonemes, and held to them. */
 function say(synthesizer: Synthesizer, { words, end }: Phrase): Float32Array {
   const phonemes = words.map((word, index) => phonemesOf(word, index < words.length - 1 && LEANING_WORDS.has(word)));
-  const request = phonemes.map((word) => word.map(({ code }) => code).join("|")).join(" ");
   const chunks: Float32Array[] = [];
   let said = "";
-  synthesizer.synthesize(`[[${request}]]${end}`, (samples, events) => {
+  synthesizer.synthesize(phonemeText(phonemes) + end, (samples, events) => {
     chunks.push(new Float32Array(samples).map((sample) => sample / 0x8000));
     for (const event of events) if (event.type === "phoneme") said += event.id ?? "";
     return false;

@@ -25,7 +25,7 @@ export async function decodeRecording(path: string): Promise<Sound> {
   try {
     const { channelData, sampleRate } = await decode(bytes);
     const [first, ...others] = channelData;
-    if (first === undefined) throw new Error("it holds no sound");
+    if (first === undefined || first.length === 0) throw new Error("it holds no sound");
     const mix = (sample: number, index: number) => others.reduce((sum, channel) => sum + (channel[index] ?? 0), sample);
     return { samples: first.map((sample, index) => mix(sample, index) / channelData.length), sampleRate };
   } catch (error) {
