@@ -9,16 +9,20 @@ export function SectionPage(props: ScrollViewProps) {
   return <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page} {...props} />;
 }
 
+export function SectionTitle({ text }: { text: string }) {
+  return (
+    <EnglishText role="heading" aria-level={2} variant="strong" color="quietText" style={useStyles().title}>
+      {text}
+    </EnglishText>
+  );
+}
+
 /** A surface under a quiet heading. */
 export function Section({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View role={title === undefined ? undefined : "group"} aria-label={title} style={styles.section}>
-      {title !== undefined && (
-        <EnglishText role="heading" aria-level={2} variant="strong" color="quietText" style={styles.title}>
-          {title}
-        </EnglishText>
-      )}
+      {title !== undefined && <SectionTitle text={title} />}
       <View style={styles.surface}>{children}</View>
     </View>
   );
