@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { NoticePopup } from "@/lib/components/notices/notice-popup";
 import { useStackOptions } from "@/lib/components/shell/stack-options";
 import { LearnerContext } from "@/lib/hooks/use-learner";
 import { useSession } from "@/lib/stores/session";
@@ -13,6 +14,7 @@ export default function LearnerLayout() {
   return (
     <LearnerContext key={learner.db.userId} value={learner}>
       <Stack screenOptions={screenOptions} />
+      <NoticePopup />
     </LearnerContext>
   );
 }

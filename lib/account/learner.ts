@@ -7,12 +7,16 @@ import type { LearnerDb } from "@/lib/db/learner/learner-db";
 import { LEARNER_MIGRATIONS, learnerFile } from "@/lib/db/learner/schema";
 import { openDriver } from "@/lib/db/sqlite-driver";
 import { createFeedJob } from "@/lib/feed/feed-job";
+import { noteRestored } from "@/lib/feed/unseen-notices";
+import { Downloads } from "@/lib/media/downloads";
 import type { MediaCache } from "@/lib/media/media-cache";
 import { onForeground } from "@/lib/platform/foreground";
 import { onReconnect } from "@/lib/platform/reconnect";
 import { recordProblem } from "@/lib/problem-log";
 import { announceChange } from "@/lib/query-client";
+import { useContentStatus } from "@/lib/stores/content-status";
 import { loadPreferences } from "@/lib/stores/preferences";
+import { useSyncStatus } from "@/lib/stores/sync-status";
 import { createSyncJob } from "@/lib/sync/sync-job";
 import { storeSession, type StoredSession } from "./stored-session";
 
@@ -33,6 +37,7 @@ export interface Learner extends Omit<Device, "api"> {
   session: Session;
   sync: BackgroundJob;
   feed: BackgroundJob;
+  downloads: Downloads;
   close(): Promise<void>;
 }
 
@@ -58,6 +63,7 @@ export async function openLearner(
     onEdit() {
       announceChange("learner");
       sync.startIn(PUSH_DELAY_MS);
+      downloads.learnerChanged();
     },
   };
   await loadPreferences(db);
@@ -66,20 +72,30 @@ export async function openLearner(
     if (closed) return;
     loadPreferences(db).catch(recordProblem);
     announceChange("learner");
+    downloads.learnerChanged();
   });
-  const feed = createFeedJob(content, session, () => announceChange("content"));
+  useContentStatus.setState(useContentStatus.getInitialState());
+  const onImported = () => announceChange("content");
+  const downloads = new Downloads({ content, media, db, session }, onImported);
+  const feed = createFeedJob({ content, session, downloads }, onImported);
 
   const jobs = [sync, feed];
   const catchUp = () => jobs.forEach((job) => job.start());
-  const unsubscribers = [onReconnect(catchUp), onForeground(catchUp)];
+  const unsubscribers = [
+    onReconnect(catchUp),
+    onForeground(catchUp),
+    useSyncStatus.subscribe((status, before) => {
+      if (status.hasSynced && !before.hasSynced) noteRestored(db).catch(recordProblem);
+    }),
+  ];
   catchUp();
 
   function close() {
     closed = true;
-    jobs.forEach((job) => job.stop());
+    [...jobs, downloads].forEach((job) => job.stop());
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     return db.database.close();
   }
 
-  return { content, media, email, db, session, sync, feed, close };
+  return { content, media, email, db, session, sync, feed, downloads, close };
 }

@@ -7,6 +7,7 @@ import { Database } from "@/lib/db/database";
 import { learnerFile } from "@/lib/db/learner/schema";
 import { readQueueStatus } from "@/lib/db/learner/sync-queue";
 import { deleteDatabaseFile, openDriver } from "@/lib/db/sqlite-driver";
+import { clearTracesOfUse } from "@/lib/media/cache-keeper";
 import { MediaCache } from "@/lib/media/media-cache";
 import { mediaFiles } from "@/lib/media/media-files";
 import { claimStorage } from "@/lib/platform/storage-claim";
@@ -91,6 +92,7 @@ async function leave(learner: Learner, { erase, lastEnd }: { erase: boolean; las
     queryClient.clear();
     // The session goes last: if the app dies before then, the next launch learns of a deletion again.
     if (erase) await deleteDatabaseFile(learnerFile(learner.db.userId));
+    if (lastEnd === "accountDeleted") await clearTracesOfUse(learner, new Date());
   })().finally(forgetSession);
   leaving = left.catch(recordProblem);
   await left;

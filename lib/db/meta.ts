@@ -1,6 +1,6 @@
 import type { Reader, Sql } from "./database";
 
-type MetaKey = "feedCursor" | "syncCursor" | "lastSyncAt";
+type MetaKey = "feedCursor" | "syncCursor" | "lastSyncAt" | "restored" | "cacheClaim" | "lastEntrySeen";
 
 export async function readMeta(sql: Reader, key: MetaKey): Promise<string | undefined> {
   const [row] = await sql.all<{ value: string }>("SELECT value FROM meta WHERE key = ?", [key]);

@@ -8,8 +8,18 @@ import { refusedWith } from "@/lib/api/api";
 
 type ContentAccess = Pick<Learner, "content" | "session">;
 
+/** For the Reader: the item also stays in the cache for a while, and its media download. */
+export async function loadReading(
+  learner: ContentAccess & Pick<Learner, "downloads">,
+  itemId: string,
+): Promise<Reading | null> {
+  const reading = await fetchReading(learner, itemId);
+  if (reading !== null) learner.downloads.itemOpened(itemId);
+  return reading;
+}
+
 /** From the cache, or else from the backend. Null when the item is unknown or withdrawn. */
-export async function loadReading({ content, session }: ContentAccess, itemId: string): Promise<Reading | null> {
+export async function fetchReading({ content, session }: ContentAccess, itemId: string): Promise<Reading | null> {
   const cached = await readReading(content, itemId);
   if (cached !== undefined && cached.entries.size === lexemeIdsIn(cached).length) return cached;
   try {

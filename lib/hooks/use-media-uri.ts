@@ -1,12 +1,25 @@
-import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { onReconnect } from "@/lib/platform/reconnect";
+import { recordProblem } from "@/lib/problem-log";
 import { useLearner } from "./use-learner";
 
-/** Undefined while the file is not on the phone. */
+/** Undefined while the file is not on the phone. It comes as soon as the file does. */
 export function useMediaUri(url: string): string | undefined {
   const { media } = useLearner();
-  return useQuery({
-    queryKey: [["content"], "mediaUri", url],
-    queryFn: () => media.open(url),
-    initialData: () => media.opened(url),
-  }).data;
+  const [shown, setShown] = useState<{ url: string; uri: string }>();
+
+  useEffect(() => {
+    let wanted = true;
+    function open() {
+      media.open(url).then((uri) => wanted && setShown({ url, uri }), recordProblem);
+    }
+    const unsubscribers = [onReconnect(open), media.onStored((stored) => stored === url && open())];
+    open();
+    return () => {
+      wanted = false;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+    };
+  }, [media, url]);
+
+  return shown?.url === url ? shown.uri : media.opened(url);
 }

@@ -1,5 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
+import { useLearner } from "@/lib/hooks/use-learner";
 import { useMediaUri } from "@/lib/hooks/use-media-uri";
+import { recordProblem } from "@/lib/problem-log";
 
 interface StoredImageProps extends Omit<ImageProps, "source"> {
   url: string;
@@ -9,6 +11,7 @@ interface StoredImageProps extends Omit<ImageProps, "source"> {
 
 /** A published picture, from the phone's own copy. It keeps its place while that downloads. */
 export function StoredImage({ url, label, ...props }: StoredImageProps) {
+  const { media } = useLearner();
   const uri = useMediaUri(url);
   return (
     <Image
@@ -18,6 +21,7 @@ export function StoredImage({ url, label, ...props }: StoredImageProps) {
       contentFit="contain"
       accessible={label !== ""}
       accessibilityLabel={label}
+      onError={() => void media.repair(url).catch(recordProblem)}
       {...props}
     />
   );

@@ -26,3 +26,27 @@ export async function readConjugations(content: Database, lexemeId: string): Pro
   ]);
   return forms;
 }
+
+export async function readConjugationsOf(content: Database, lexemeIds: readonly string[]): Promise<Conjugation[]> {
+  const [tables = []] = await allParsed<Conjugation[][]>(
+    content,
+    `SELECT '[' || coalesce(group_concat(conjugations.json), '') || ']' AS json
+     FROM json_each(?) CROSS JOIN conjugations ON lexeme_id = value`,
+    [JSON.stringify(lexemeIds)],
+  );
+  return tables.flat();
+}
+
+/** An entry gets a new, greater rowid each time it is stored, so `last` marks a place in their history. */
+export async function readEntriesStoredAfter(
+  content: Database,
+  last: number,
+): Promise<{ ids: string[]; last: number }> {
+  const [stored] = await allParsed<{ ids: string[]; last: number }>(
+    content,
+    `SELECT json_object('ids', json_group_array(id), 'last', coalesce(max(rowid), ?1)) AS json
+     FROM entries WHERE rowid > ?1`,
+    [last],
+  );
+  return stored ?? { ids: [], last };
+}

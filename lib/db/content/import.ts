@@ -23,6 +23,9 @@ export function importFeedPage(content: Database, page: FeedPage): Promise<void>
       JSON.stringify(page.notices),
     ]);
     await removeItems(sql, page.withdrawn);
+    await sql.run("DELETE FROM notices WHERE json ->> 'targetItemId' IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(page.withdrawn),
+    ]);
     await writeMeta(sql, "feedCursor", page.cursor);
   });
 }

@@ -20,6 +20,10 @@ export const CONTENT_MIGRATIONS = [
 
   CREATE TABLE entries (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, json TEXT NOT NULL);
   CREATE TABLE conjugations (lexeme_id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE notices (id TEXT PRIMARY KEY, published_at TEXT NOT NULL, json TEXT NOT NULL)
+  CREATE TABLE notices (id TEXT PRIMARY KEY, published_at TEXT NOT NULL, json TEXT NOT NULL);
+
+  -- Each media file that may be on the phone, with the last day on which it was wanted.
+  CREATE TABLE media_uses (url TEXT PRIMARY KEY, used_on TEXT NOT NULL) WITHOUT ROWID;
+  CREATE INDEX media_by_use ON media_uses (used_on)
   `,
 ];

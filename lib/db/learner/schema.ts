@@ -1,3 +1,5 @@
+import { OFFLINE_NEEDS_SCHEMA } from "./offline-needs-schema";
+
 export const learnerFile = (userId: string): string => `learner-${userId}.db`;
 
 /** Append only: a released step never changes. */
@@ -45,4 +47,5 @@ export const LEARNER_MIGRATIONS = [
     DELETE FROM review_days WHERE day = OLD.json ->> 'localDay' AND reviews = 0;
   END
   `,
+  OFFLINE_NEEDS_SCHEMA,
 ];
