@@ -7,7 +7,7 @@ const SLOW_RATE = 0.6;
 /** A player's clock can stop this many seconds short of a clip's stated length. */
 const END_TOLERANCE = 0.25;
 
-export type ClipSource = Pick<MediaCache, "open" | "opened">;
+export type ClipSource = Pick<MediaCache, "open" | "opened"> & Partial<Pick<MediaCache, "repair">>;
 export type ClipEnd = "finished" | "failed" | "interrupted";
 
 export interface ClipOptions {
@@ -17,6 +17,7 @@ export interface ClipOptions {
 }
 
 interface Clip extends ClipOptions {
+  source: ClipSource;
   url: string;
   /** Known once the file is on the phone. */
   uri?: string;
@@ -36,7 +37,7 @@ export class ClipPlayer {
 
   play(source: ClipSource, url: string, options: ClipOptions = {}): void {
     const replaced = this.clip;
-    const clip: Clip = { ...options, url, uri: source.opened(url), loaded: false, paused: false };
+    const clip: Clip = { ...options, source, url, uri: source.opened(url), loaded: false, paused: false };
     this.clip = clip;
     replaced?.onEnd?.("interrupted");
     if (clip.uri !== undefined) return this.start(clip);
@@ -118,7 +119,10 @@ export class ClipPlayer {
   }
 
   private onError(): void {
-    if (this.clip?.loaded) this.fail(this.clip, new Error(`${this.clip.url} cannot be played`));
+    if (!this.clip?.loaded) return;
+    // The stored copy may be damaged, and then the next tap has a good one.
+    this.clip.source.repair?.(this.clip.url).catch(recordProblem);
+    this.fail(this.clip, new Error(`${this.clip.url} cannot be played`));
   }
 
   private fail(clip: Clip, error: unknown): void {
