@@ -35,7 +35,7 @@ interface Part {
 const FAR_FETCHED = 7;
 const LOOSEST_FIT = 3.5;
 
-const wordsOf = (text: string | undefined): string[] => text?.split(WORD_BREAK) ?? [];
+const wordsOf = (text: string | undefined): string[] => text?.split(WORD_BREAK).filter((word) => word !== "") ?? [];
 const wordings = ({ lemma, plural }: DictionaryEntry): string[][] =>
   [...new Set([lemma, plural])].map(wordsOf).filter((words) => words.length > 1);
 
@@ -60,9 +60,30 @@ function partsOf(expression: DictionaryEntry, words: readonly string[]): Part[] 
 
 /** Prefixes go on the first word, but the article of a noun goes inside: לְבֵית הַסֵּפֶר. */
 function prefixCostIn({ expression, place }: Part, prefixes: Prefixes): number {
-  if (place === "first") return prefixCost(expression, {}, prefixes);
-  const takesArticle = expression.pos === "noun" || expression.pos === "adjective" || expression.pos === "name";
-  return prefixes.letters === "" || (prefixes.letters === "ה" && prefixes.article && takesArticle) ? 0 : Infinity;
+  const takesArticle = ["noun", "adjective", "number"].includes(expression.pos);
+  if (place !== "first") {
+    const isArticle = prefixes.letters === "ה" && prefixes.article && takesArticle && expression.pos !== "number";
+    return prefixes.letters === "" || isArticle ? 0 : Infinity;
+  }
+  const { article, preposition } = prefixes;
+  const isAdverbial = !takesArticle && expression.pos !== "name" && expression.pos !== "pronoun";
+  if ((article && !takesArticle) || (isAdverbial && preposition !== undefined && preposition !== "מ")) return Infinity;
+  return prefixCost(expression, {}, prefixes);
+}
+
+/** Whether the second word is an adjective, which follows the first into the plural and takes the article with it. */
+function agreesWithHead({ lemma, plural }: DictionaryEntry): boolean | undefined {
+  const [singular, many] = [wordsOf(lemma)[1], wordsOf(plural)[1]];
+  return many === undefined || plural === lemma ? undefined : singular !== many;
+}
+
+/** הָרַכֶּבֶת הַקַּלָּה is the light rail, but הָרַכֶּבֶת קַלָּה is a sentence, and הַיּוֹם הָרִאשׁוֹן is no Sunday. */
+function withFittingArticle(expression: DictionaryEntry, [head = [], ...rest]: Reading[][]): Reading[][] {
+  const agrees = agreesWithHead(expression);
+  const hasArticle = rest.flat().some(({ prefixes }) => prefixes.article);
+  const fits = ({ prefixes }: Reading) =>
+    prefixes.article ? hasArticle && agrees !== false : !hasArticle || agrees !== true;
+  return [expression.pos === "noun" ? head.filter(fits) : head, ...rest];
 }
 
 /** The word as the expression has it, with any prefixes that may be added there. */
@@ -151,8 +172,8 @@ export function createExpressionFinder(entries: readonly DictionaryEntry[]) {
     possible.sort((a, b) => b.words.length - a.words.length || a.expression.frequency - b.expression.frequency);
     for (const wording of possible) {
       wording.parts ??= partsOf(wording.expression, wording.words);
-      const readings = match(wording.parts, slots, start);
-      if (readings) return { expression: wording.expression, readings };
+      const readings = withFittingArticle(wording.expression, match(wording.parts, slots, start) ?? []);
+      if (readings.every((word) => word.length > 0)) return { expression: wording.expression, readings };
     }
     return undefined;
   };

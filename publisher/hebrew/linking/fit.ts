@@ -36,6 +36,7 @@ export interface Typed {
   hasPrefix: boolean;
 }
 
+const UNUSUAL_SPELLING = 3;
 const SAME_SOUND = [
   [PATAH, KAMATZ, HATAF_PATAH],
   [SEGOL, TSERE, HATAF_SEGOL],
@@ -113,7 +114,8 @@ export function fitCost(typed: Typed, shape: Shape): number {
       const written = unit.char + (unit.geresh ? GERESH : "") + ending;
       const isVavAfterPrefix = at === 0 && unit.char === "ו";
       let cost = dotCost + dageshCost(consonant.dagesh, unit, at, vowel !== "" && typed.fullyPointed);
-      if (vowel !== "") cost += vowelCost(vowel, unit, isO) + (written === standard || ending === unit.mater ? 0 : 1);
+      if (vowel !== "")
+        cost += vowelCost(vowel, unit, isO) + (written === standard || ending === unit.mater ? 0 : UNUSUAL_SPELLING);
       else cost += missingVowelCost(unit, at === shape.units.length - 1, typed);
       if (vowel === "" && written !== standard && !isVavAfterPrefix && !(typed.fullyPointed && ending === unit.mater)) {
         cost += spellingCost(written, standard, unit, at === shape.units.length - 1);

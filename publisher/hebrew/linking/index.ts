@@ -52,6 +52,29 @@ function withoutEntry(word: Word, { typed }: Slot): AnalyzedWord {
   return { ...word, plain: fullSpelling(word.surface), translit, candidates: [], sure: false };
 }
 
+/** מה is "from the" in מה-20, but "what" in מה־טוב; the ב of כיתה ב is no prefix at all. */
+function mayBeLonePrefix({ word, typed, readings }: WordInClause, next: Word | undefined): boolean {
+  const isAttached = next !== undefined && /^(?:[־‐‑-]|$)/.test(word.after);
+  const isBeforeForeign = next !== undefined && next.script !== "hebrew";
+  if (readings.length > 0) return isAttached && (isBeforeForeign || word.after === "");
+  return isAttached || isBeforeForeign || (typed.vowelled && typed.letters.length === 1);
+}
+
+function settle(slot: WordInClause, options: readonly Option[], probabilities: readonly number[]): AnalyzedWord {
+  const { word, typed, readings, expression } = slot;
+  const weighed = options.flatMap(({ value }, at) =>
+    typeof value === "string"
+      ? []
+      : [{ candidate: writeReading(value, word.surface, typed), probability: probabilities[at] ?? 0 }],
+  );
+  const { candidates, confidence } = rankCandidates(weighed);
+  const [best] = candidates;
+  const isContradicted = (readings[0]?.slips ?? 0) > 0;
+  if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
+  const sure = confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD);
+  return { ...word, plain: best.plain, translit: best.translit, candidates, sure, expression };
+}
+
 export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
   const lexicon = createLexicon(entries);
   const findExpression = createExpressionFinder(entries);
@@ -80,44 +103,16 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     }
   }
 
-  function settle(slot: WordInClause, options: readonly Option[], probabilities: readonly number[]): AnalyzedWord {
-    const { word, typed, readings, expression } = slot;
-    const standsApart = typed.letters.length === 1 || /^(?:[־-]|$)/.test(word.after);
-    if (word.script === "hebrew" && standsApart && (readings.length === 0 || isBeforeNonWord.has(word))) {
-      const prefix = readLonePrefix(word.surface, typed, prefixEntries);
-      if (prefix) return { ...word, ...prefix };
-    }
-    const weighed = options.flatMap(({ value }, at) =>
-      typeof value === "string"
-        ? []
-        : [{ candidate: writeReading(value, word.surface, typed), probability: probabilities[at] ?? 0 }],
-    );
-    const { candidates, confidence } = rankCandidates(weighed);
-    const [best] = candidates;
-    const isContradicted = (readings[0]?.slips ?? 0) > 0;
-    if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
-    return {
-      ...word,
-      plain: best.plain,
-      translit: best.translit,
-      candidates,
-      sure: confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD),
-      expression,
-    };
-  }
-
-  const isBeforeNonWord = new WeakSet<Word>();
-
   function analyzeClause(words: readonly Word[]): AnalyzedWord[] {
-    words.forEach((word, at) => {
-      const next = words[at + 1];
-      if (next && (next.script !== "hebrew" || (word.after === "" && next.before !== ""))) isBeforeNonWord.add(word);
-    });
     const clause = words.map((word, at) => read(word, at === words.length - 1));
     markExpressions(clause);
     const columns = clause.map(optionsFor);
     const probabilities = weighInContext(columns);
-    return clause.map((slot, at) => settle(slot, columns[at] ?? [], probabilities[at] ?? []));
+    return clause.map((slot, at) => {
+      const { word, typed } = slot;
+      const prefix = mayBeLonePrefix(slot, words[at + 1]) && readLonePrefix(word.surface, typed, prefixEntries);
+      return prefix ? { ...word, ...prefix } : settle(slot, columns[at] ?? [], probabilities[at] ?? []);
+    });
   }
 
   return { analyze: (sentence) => splitAtPauses(tokenize(sentence)).flatMap(analyzeClause) };

@@ -23,6 +23,12 @@ const toMedial = (letters: string): string => letters.replace(/[ךםןףץ]/g, m
 /** A word's letters without those that full spelling adds. */
 export const skeletonOf = (word: string): string => toMedial(word.replace(/[^א-הז-טך-ת״]/g, ""));
 
+/** Full spelling never changes a word's first or last letter. */
+function keyOf(word: string): string {
+  const letters = word.replace(/[^א-ת״]/g, "");
+  return toMedial(letters.charAt(0) + letters.slice(-1)) + skeletonOf(letters);
+}
+
 /** Without the letters that inflection adds, drops or doubles, all forms of a word are nearly alike. */
 const coreOf = (skeleton: string): string => skeleton.replace(/[אהנת״]/g, "").replace(/(.)\1+/g, "$1");
 
@@ -73,29 +79,29 @@ export function createLexicon(entries: readonly DictionaryEntry[]): Lexicon {
     inflected.add(entry);
     const all = inflect(entry);
     const spellings = entry.variants.filter((variant) => !hasNikud(parseLetters(variant)));
-    for (const form of all) append(forms, skeletonOf(form.nikud), { entry, form });
+    for (const form of all) append(forms, keyOf(form.nikud), { entry, form });
     const form = all.find((candidate) => isLemma(entry, candidate));
     if (!form) return;
     for (const spelledAs of [entry.plain, ...spellings]) {
       const isFoundByLemma = spelledAs === entry.plain && consonantsOf(spelledAs) === consonantsOf(entry.lemma);
-      if (!isFoundByLemma) append(forms, skeletonOf(spelledAs), { entry, form, spelledAs });
+      if (!isFoundByLemma) append(forms, keyOf(spelledAs), { entry, form, spelledAs });
     }
   }
 
   return {
     lookUp(letters) {
-      const skeleton = skeletonOf(letters);
-      let found = listings.get(skeleton);
+      const key = keyOf(letters);
+      let found = listings.get(key);
       if (found) return found;
-      for (const core of possibleCores(skeleton)) {
+      for (const core of possibleCores(skeletonOf(letters))) {
         for (const entry of waiting.get(core) ?? []) if (!inflected.has(entry)) addForms(entry);
         waiting.delete(core);
       }
-      found = (forms.get(skeleton) ?? []).map(({ entry, form, spelledAs }) => ({
+      found = (forms.get(key) ?? []).map(({ entry, form, spelledAs }) => ({
         shape: shapeOf(entry, form),
         spelledAs,
       }));
-      listings.set(skeleton, found);
+      listings.set(key, found);
       return found;
     },
   };

@@ -66,7 +66,8 @@ function startsWord(units: readonly Unit[], at: number): boolean {
 function isShvaSaid(units: readonly Unit[], at: number, previous: Sound | undefined, isForeign: boolean): boolean {
   const [unit, next] = [units[at], units[at + 1]];
   if (!unit || !next) return at === 0;
-  if (next.vowel === SHVA || (next.vowel === "" && at + 2 === units.length)) return false;
+  if (next.vowel === SHVA) return at === 0 && "ובל".includes(unit.char);
+  if (next.vowel === "" && at + 2 === units.length) return false;
   if (medialForm(unit.char) === medialForm(next.char) || consonantOf(unit) === consonantOf(next)) return true;
   if (startsWord(units, at)) {
     if ("אהע".includes(next.char) || (unit.char === "ב" && "מפ".includes(next.char))) return true;

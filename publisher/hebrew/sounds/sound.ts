@@ -21,13 +21,18 @@ const wouldMerge = (left: string, right: string): boolean =>
 
 export function writeSounds({ sounds, stress }: Pronunciation): string {
   const hasSeveralSyllables = sounds.filter(({ vowel }) => vowel !== "").length > 1;
-  let text = "";
-  sounds.forEach(({ consonant, vowel, furtive }, at) => {
-    const marked = at === stress && hasSeveralSyllables ? vowel.replace(/[aeiou]/, `$&${ACUTE}`) : vowel;
-    if (furtive) text += marked + consonant;
-    else text += (wouldMerge(text, consonant) ? "'" : "") + consonant + marked;
-  });
-  return text.replace(/'+/g, "'").replace(/^'|'$/g, "").normalize("NFC");
+  const pieces = sounds
+    .map(({ consonant, vowel, furtive }, at) => {
+      const marked = at === stress && hasSeveralSyllables ? vowel.replace(/[aeiou]/, `$&${ACUTE}`) : vowel;
+      return furtive ? marked + consonant : consonant + marked;
+    })
+    .filter((piece) => piece !== "");
+  return pieces
+    .map((piece, at) => (wouldMerge(pieces[at - 1] ?? "", piece) ? `'${piece}` : piece))
+    .join("")
+    .replace(/'+/g, "'")
+    .replace(/^'|'$/g, "")
+    .normalize("NFC");
 }
 
 /** Puts the sounds of prefixes before a word. `runsOn` is for a word whose first letter the prefix has swallowed. */

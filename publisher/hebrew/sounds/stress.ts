@@ -2,6 +2,7 @@ import { HATAF_PATAH, HIRIK, HOLAM, KAMATZ, KUBUTZ, PATAH, SEGOL, SHVA, TSERE, i
 import type { Unit } from "../words/units";
 import { fullVowelIndexes } from "./rules";
 
+const LONGEST_OUTLINE = 24;
 const VOWEL_CODES: Record<string, string> = {
   [PATAH]: "a",
   [KAMATZ]: "A",
@@ -21,7 +22,10 @@ const VOWEL_CODES: Record<string, string> = {
 function outline(units: readonly Unit[]): string {
   const codeOf = (vowel: string) => VOWEL_CODES[vowel] ?? (isHataf(vowel) ? "^" : vowel === "" ? "" : "o");
   const yodOf = ({ mater, vowel }: Unit) => (mater.includes("י") && [HIRIK, TSERE, SEGOL].includes(vowel) ? "י" : "");
-  return units.map((unit) => unit.char + (unit.dagesh ? "*" : "") + codeOf(unit.vowel) + yodOf(unit)).join("");
+  return units
+    .slice(-LONGEST_OUTLINE)
+    .map((unit) => unit.char + (unit.dagesh ? "*" : "") + codeOf(unit.vowel) + yodOf(unit))
+    .join("");
 }
 
 /** C stands for any letter. */

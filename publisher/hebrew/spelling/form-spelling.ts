@@ -1,19 +1,23 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { GERESH, finalForm, medialForm } from "../letters";
+import { medialForm } from "../letters";
 import { isLemma, lemmaOf, sharedLength } from "../sounds/pronounce";
 import type { Sound } from "../sounds/sound";
-import { withHebrewPunctuation } from "../words/tokenize";
+
 import type { Unit } from "../words/units";
 import { spellByRule } from "./rules";
 
 /** Shares a word's full spelling out among its units. Undefined when it has other consonants. */
-export function alignSpelling(units: readonly Unit[], plain: string): string[] | undefined {
-  const pattern = units.map(({ char, vowel, geresh }) => {
-    const letter = `[${medialForm(char)}${finalForm(char)}]${geresh ? GERESH : ""}`;
-    return `(${letter}${vowel === "" && !"וי".includes(char) ? "" : "[ויא]{0,3}?"})`;
-  });
-  return new RegExp(`^${pattern.join("")}$`).exec(withHebrewPunctuation(plain))?.slice(1);
+function alignSpelling(units: readonly Unit[], plain: string, at = 0): string[] | undefined {
+  const unit = units[at];
+  if (!unit) return plain === "" ? [] : undefined;
+  if (medialForm(plain.charAt(0)) !== medialForm(unit.char)) return undefined;
+  const takesVowelLetters = unit.vowel !== "" || "וי".includes(unit.char);
+  for (let length = unit.geresh ? 2 : 1; ; length++) {
+    const rest = alignSpelling(units, plain.slice(length), at + 1);
+    if (rest) return [plain.slice(0, length), ...rest];
+    if (!takesVowelLetters || length >= plain.length || !"ויא".includes(plain.charAt(length))) return undefined;
+  }
 }
 
 const lemmaSpellings = new WeakMap<DictionaryEntry, string[] | undefined>();

@@ -23,7 +23,8 @@ function takesYodForHirik(units: readonly Unit[], at: number): boolean {
   const [before, unit, next] = [units[at - 1], units[at], units[at + 1]];
   if (!next || next.vowel === "" || next.char === "י" || (unit?.char === "י" && before)) return false;
   if (next.vowel === SHVA) return next.dagesh && at + 2 < units.length;
-  const isFourLetterRoot = isHataf(next.vowel) && units.slice(at).filter((later) => !isSilent(later)).length > 3;
+  const isFourLetterRoot =
+    isHataf(next.vowel) && units.slice(at, at + 5).filter((later) => !isSilent(later)).length > 3;
   if (isFourLetterRoot) return false;
   const isHifil = unit?.char === "ה" && next.vowel === HIRIK && next.mater === "י";
   return !isHifil;
