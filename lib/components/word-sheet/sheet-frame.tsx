@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from "react";
+import { createContext, memo, use, useCallback, useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,113 +10,121 @@ import { IconButton } from "../ui/button";
 
 const AT_ONCE = { duration: 1 };
 
+export interface SheetPage {
+  /** A new id starts the page from its top. */
+  id: string;
+  body: ReactNode;
+  /** Docked at the bottom, beside the close button. */
+  actions: ReactNode;
+}
+
 interface SheetFrameProps {
-  open: boolean;
+  /** The sheet is open while there is one. */
+  page: SheetPage | undefined;
   height: number;
   onClose: () => void;
-  children: ReactNode;
 }
+
+/** Carries the page past the sheet and its scroll view, which are slow to redraw. */
+const PageContext = createContext<SheetPage | undefined>(undefined);
 
 /**
  * Covers the bottom of its parent and leaves the rest usable. While closed it waits in place, unseen,
  * so that a tap draws the answer in the next frame rather than after a mount and a slide.
  */
-export const SheetFrame = memo(function SheetFrame({ open, height, onClose, children }: SheetFrameProps) {
+export function SheetFrame({ page, height, onClose }: SheetFrameProps) {
   const styles = useStyles();
-  const sheet = useRef<BottomSheet>(null);
-  const swipedAway = useRef(false);
-  const snapPoints = useMemo(() => [height], [height]);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const open = page !== undefined;
 
   useFocusEffect(useCallback(() => (open ? onDismiss(onClose) : undefined), [open, onClose]));
-  useLayoutEffect(() => {
-    if (swipedAway.current) sheet.current?.snapToIndex(0, AT_ONCE);
-    swipedAway.current = false;
-  }, [open]);
-
-  const onSwipedAway = useCallback(() => {
-    swipedAway.current = true;
-    onClose();
-  }, [onClose]);
-
-  const content = useMemo(
-    () => (
-      <BottomSheet
-        ref={sheet}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        enableOverDrag={false}
-        animateOnMount={false}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={Ground}
-        handleComponent={Handle}
-        onClose={onSwipedAway}
-      >
-        {children}
-      </BottomSheet>
-    ),
-    [snapPoints, onSwipedAway, children],
-  );
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: 0, animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [page?.id]);
 
   return (
-    <View aria-hidden={!open} collapsable={false} style={[StyleSheet.absoluteFill, open ? styles.open : styles.closed]}>
-      {content}
+    <View aria-hidden={!open} collapsable={false} style={open ? styles.open : styles.closed}>
+      <PageContext value={page}>
+        <Sheet height={height} scroller={scroller} onClose={onClose} />
+      </PageContext>
     </View>
+  );
+}
+
+type SheetProps = Omit<SheetFrameProps, "page"> & { scroller: RefObject<BottomSheetScrollViewMethods | null> };
+
+const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  function onSwipedAway() {
+    onClose();
+    requestAnimationFrame(() => sheet.current?.snapToIndex(0, AT_ONCE));
+  }
+  return (
+    <BottomSheet
+      ref={sheet}
+      snapPoints={[height]}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      enableOverDrag={false}
+      animateOnMount={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Ground}
+      handleComponent={Handle}
+      onClose={onSwipedAway}
+    >
+      <Page onClose={onClose}>
+        <BottomSheetScrollView ref={scroller} contentContainerStyle={styles.body}>
+          <Body />
+        </BottomSheetScrollView>
+      </Page>
+    </BottomSheet>
   );
 });
 
-function Ground() {
-  return <View style={[StyleSheet.absoluteFill, useStyles().ground]} />;
-}
+const Ground = () => <View style={useStyles().ground} />;
+const Handle = () => <View style={useStyles().handle} />;
+const Body = () => use(PageContext)?.body;
 
-function Handle() {
-  return <View style={useStyles().handle} />;
-}
-
-interface SheetPageProps {
-  /** Docked at the bottom, beside the close button. */
-  actions: ReactNode;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-export function SheetPage({ actions, onClose, children }: SheetPageProps) {
+function Page({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const page = use(PageContext);
+  const whileOpen = { testID: "word-sheet", role: "dialog", "aria-label": t("wordSheet.label") } as const;
   return (
-    <View
-      testID="word-sheet"
-      role="dialog"
-      aria-label={t("wordSheet.label")}
-      onAccessibilityEscape={onClose}
-      style={[styles.page, { paddingBottom: bottom }]}
-    >
-      <BottomSheetScrollView contentContainerStyle={styles.body}>{children}</BottomSheetScrollView>
-      <View style={styles.dock}>
-        <View style={styles.actions}>{actions}</View>
-        <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-      </View>
+    <View {...(page && whileOpen)} collapsable={false} onAccessibilityEscape={onClose} style={styles.page}>
+      {children}
+      {page && (
+        <View style={[styles.dock, { marginBottom: bottom }]}>
+          <View style={styles.actions}>{page.actions}</View>
+          <CloseButton onClose={onClose} />
+        </View>
+      )}
     </View>
   );
 }
 
+const CloseButton = memo(function CloseButton({ onClose }: { onClose: () => void }) {
+  return <IconButton icon="close" label={useTranslation().t("common.close")} onPress={onClose} />;
+});
+
 const useStyles = themedStyles((colors) => ({
-  open: { pointerEvents: "box-none" },
-  closed: { pointerEvents: "none", opacity: 0 },
+  open: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  closed: { ...StyleSheet.absoluteFill, pointerEvents: "none", opacity: 0, zIndex: -1 },
   ground: {
+    ...StyleSheet.absoluteFill,
     backgroundColor: colors.dialog,
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
+    boxShadow: `0 -2px 12px ${colors.ripple}`,
   },
-  handle: { alignSelf: "center", width: 36, height: 4, margin: 8, borderRadius: 2, backgroundColor: colors.border },
+  handle: { alignSelf: "center", width: 36, height: 4, marginVertical: 6, borderRadius: 2, backgroundColor: colors.border },
   page: { flex: 1 },
-  body: { paddingHorizontal: 16, paddingBottom: 12, gap: 8 },
+  body: { paddingHorizontal: 16, paddingBottom: 12, gap: 6 },
   dock: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,0 +1,89 @@
+import { useTranslation } from "react-i18next";
+import { View, type LayoutChangeEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { AUDIO_RATES } from "@/domain/wire/learner";
+import { useLearner } from "@/lib/hooks/use-learner";
+import { useReaderSession, useReaderState } from "@/lib/reader/reader-session";
+import { changePreferences, usePreferences } from "@/lib/stores/preferences";
+import { themedStyles } from "@/lib/theme";
+import { Button, IconButton } from "../ui/button";
+
+function PlayButtons() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { narrator } = useReaderSession();
+  const { mode, line = 0 } = useStore(narrator.state);
+  const main = {
+    all: { icon: "pause", label: t("reader.pause"), onPress: () => narrator.pause() },
+    paused: { icon: "play", label: t("reader.resume"), onPress: () => narrator.resume() },
+    idle: { icon: "play", label: t("reader.playAll"), onPress: () => narrator.playFrom(0) },
+  } as const;
+  const underWay = mode === "all" || mode === "paused";
+  return (
+    <>
+      {underWay && <IconButton icon="stop" label={t("reader.stop")} onPress={() => narrator.stop()} />}
+      {!underWay && line > 0 && (
+        <Button kind="tinted" label={t("reader.fromHere")} style={styles.wide} onPress={() => narrator.playFrom(line)} />
+      )}
+      <Button {...main[underWay ? mode : "idle"]} style={styles.wide} />
+    </>
+  );
+}
+
+function SpeedButton() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { db } = useLearner();
+  const rate = usePreferences((preferences) => preferences.audioRate);
+  // Slower comes first, as that is what a learner reaches for.
+  const next = AUDIO_RATES.at(AUDIO_RATES.indexOf(rate) - 1);
+  return (
+    <Button
+      kind="tinted"
+      label={t("reader.rate", { rate })}
+      aria-label={t("reader.speed", { rate })}
+      style={styles.speed}
+      onPress={() => changePreferences(db, { audioRate: next })}
+    />
+  );
+}
+
+const BUTTONS = (
+  <>
+    <SpeedButton />
+    <PlayButtons />
+  </>
+);
+
+export function PlaybackBar({ onLayout }: { onLayout: (event: LayoutChangeEvent) => void }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const underSheet = useReaderState((state) => state.tapped !== undefined);
+  return (
+    <View
+      importantForAccessibility={underSheet ? "no-hide-descendants" : "auto"}
+      accessibilityElementsHidden={underSheet}
+      onLayout={onLayout}
+      style={[styles.bar, { paddingBottom: bottom + 8 }]}
+    >
+      {BUTTONS}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    paddingTop: 8,
+    paddingHorizontal: 16,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  wide: { flexGrow: 1, paddingHorizontal: 8 },
+  speed: { minWidth: 64, paddingHorizontal: 8 },
+}));

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useAudioWhileFocused } from "@/lib/audio/use-audio-while-focused";
+import { lexemeIdsIn } from "@/lib/db/content/readings";
+import type { Reading } from "@/lib/db/content/records";
+import { useLearner } from "@/lib/hooks/use-learner";
+import { useWordStates } from "@/lib/hooks/use-word-states";
+import { onReconnect } from "@/lib/platform/reconnect";
+import { createReaderSession, ReaderContext, useReaderSession, useReaderState } from "@/lib/reader/reader-session";
+import { warmMedia } from "@/lib/reader/warm-media";
+import { BackHeader } from "../shell/headers";
+import { Screen } from "../shell/screen";
+import { occurrencePage } from "../word-sheet/occurrence-page";
+import { SheetFrame } from "../word-sheet/sheet-frame";
+import { PlaybackBar } from "./playback-bar";
+import { SentenceDialog } from "./sentence-dialog";
+import { TextPage } from "./text-page";
+import { ViewSwitches } from "./view-switches";
+
+const SHEET = { shareOfScreen: 0.5, leastHeight: 320 };
+/** Lets the first screenful be drawn before the files are opened. */
+const WARM_AFTER_MS = 200;
+
+function useWarmMedia(reading: Reading) {
+  const { media } = useLearner();
+  useEffect(() => {
+    const leaving = new AbortController();
+    const warm = () => void warmMedia(media, reading, leaving.signal);
+    const timer = setTimeout(warm, WARM_AFTER_MS);
+    const unsubscribe = onReconnect(warm);
+    return () => {
+      leaving.abort();
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [media, reading]);
+}
+
+function Underlines({ reading }: { reading: Reading }) {
+  const { store } = useReaderSession();
+  const wordStates = useWordStates(useMemo(() => lexemeIdsIn(reading), [reading]));
+  useEffect(() => store.setState({ wordStates }), [store, wordStates]);
+  return null;
+}
+
+function TappedWordSheet({ entries, height }: Pick<Reading, "entries"> & { height: number }) {
+  const session = useReaderSession();
+  const tapped = useReaderState((state) => state.tapped);
+  const states = useReaderState((state) => state.wordStates);
+  const page = tapped && occurrencePage(tapped, entries, states, () => session.holdLine(tapped.line));
+  return <SheetFrame page={page} height={height} onClose={session.closeSheet} />;
+}
+
+/** Key it by the item's version: its session keeps the lines that it was first given. */
+export function Reader({ reading }: { reading: Reading }) {
+  const learner = useLearner();
+  const [session] = useState(() => createReaderSession(learner, reading));
+  const [barHeight, setBarHeight] = useState(0);
+  const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * SHEET.shareOfScreen);
+  const { item, lines, images, entries } = reading;
+  useAudioWhileFocused();
+  useWarmMedia(reading);
+
+  return (
+    <ReaderContext value={session}>
+      <Screen
+        openBottom
+        ground="surface"
+        header={
+          <BackHeader>
+            <ViewSwitches />
+          </BackHeader>
+        }
+      >
+        <TextPage item={item} lines={lines} images={images} covered={sheetHeight - barHeight} />
+        <PlaybackBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)} />
+        <TappedWordSheet entries={entries} height={sheetHeight} />
+        <SentenceDialog />
+        <Underlines reading={reading} />
+      </Screen>
+    </ReaderContext>
+  );
+}

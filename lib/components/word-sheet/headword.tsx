@@ -1,0 +1,37 @@
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { EnglishText, HebrewText } from "../ui/text";
+
+interface HeadwordProps {
+  hebrew: string;
+  /** The spelling without nikud, where that is what the learner is reading. */
+  plain?: string;
+  translit: string | undefined;
+  size: number;
+  ref?: Ref<View>;
+  /** Its speaker buttons. */
+  children: ReactNode;
+}
+
+export function Headword({ hebrew, plain, translit, size, ref, children }: HeadwordProps) {
+  return (
+    <View style={styles.row}>
+      <View ref={ref} accessible tabIndex={-1} style={styles.spellings}>
+        <HebrewText bold size={size} style={styles.shrinking}>
+          {hebrew}
+        </HebrewText>
+        {plain !== undefined && plain !== hebrew && <HebrewText size={20}>{plain}</HebrewText>}
+        <EnglishText color="quietText" style={styles.shrinking}>
+          {translit}
+        </EnglishText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", marginRight: -8 },
+  spellings: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 12 },
+  shrinking: { flexShrink: 1 },
+});

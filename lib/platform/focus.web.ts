@@ -1,0 +1,3 @@
+export function moveFocusTo(view: HTMLElement): void {
+  view.focus({ preventScroll: true });
+}

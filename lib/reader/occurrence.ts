@@ -1,0 +1,52 @@
+import { cleanHebrew, spelled } from "@/domain/nikud";
+import type { Token } from "@/domain/wire/content";
+import type { SourceSentence } from "@/domain/wire/learner";
+import type { Entry, Line } from "@/lib/db/content/records";
+
+/** A word where it stands in a text. */
+export interface Occurrence {
+  line: Line;
+  token: Token;
+}
+
+/** The word as written, or else its lexeme. A word with no entry gives its sentence. */
+export function clipFor({ line, token }: Occurrence, entry: Entry | undefined): string | undefined {
+  return entry === undefined ? line.audioUrl : (token.audioUrl ?? entry.audioUrl);
+}
+
+/** The neighbours that make up the word's expression, or the word alone. */
+export function expressionTokens({ line: { tokens }, token }: Occurrence): Token[] {
+  if (token.expressionId === undefined) return [token];
+  let start = tokens.indexOf(token);
+  let end = start + 1;
+  while (tokens[start - 1]?.expressionId === token.expressionId) start--;
+  while (tokens[end]?.expressionId === token.expressionId) end++;
+  return tokens.slice(start, end);
+}
+
+/** The sentence to keep with a saved word, with that word or its whole expression marked. */
+export function sourceSentenceOf(occurrence: Occurrence, saving: "word" | "expression"): SourceSentence {
+  const { line, token } = occurrence;
+  const marked = saving === "word" ? [token] : expressionTokens(occurrence);
+  const start = line.tokens.indexOf(marked[0] ?? token);
+
+  function split(nikudOn: boolean) {
+    const parts = line.tokens.flatMap((each) => [
+      each.before ?? "",
+      spelled(nikudOn, each.surfaceNikud, each.surfacePlain),
+      each.after ?? "",
+    ]);
+    const [from, to] = [start * 3 + 1, (start + marked.length) * 3 - 1];
+    const text = (...range: number[]) => parts.slice(...range).join("");
+    return { before: text(0, from), word: text(from, to), after: text(to) };
+  }
+
+  const { id, translation, audioUrl } = line;
+  const wordAudioUrl = saving === "word" ? token.audioUrl : undefined;
+  return { id, nikud: split(true), plain: split(false), translation, audioUrl, wordAudioUrl };
+}
+
+/** What goes to the clipboard. */
+export function sentenceText(line: Line, nikudOn: boolean): string {
+  return cleanHebrew(spelled(nikudOn, line.textNikud, line.textPlain)).trim();
+}
