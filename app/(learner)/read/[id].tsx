@@ -10,7 +10,9 @@ import { useStored } from "@/lib/hooks/use-stored";
 export default function ReaderRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, isFetching, refetch } = useStored(["content"], ["reading", id], (learner) => loadReading(learner, id));
+  const { data, error, isFetching, refetch } = useStored(["content"], ["reading", id], (learner) =>
+    loadReading(learner, id),
+  );
   if (data) return <Reader key={`${id} ${data.item.updatedAt}`} reading={data} />;
   return (
     <Screen ground="surface" header={<BackHeader />}>

@@ -60,7 +60,8 @@ export class PageScroller {
     };
     const rows = [...this.rows.values()].flatMap(showing).sort((a, b) => a.depth - b.depth);
     const atTop = this.boxOf(this.origin)?.depth === 0;
-    this.place = [tappedWord].flatMap(showing)[0] ?? (atTop ? undefined : rows.find(({ depth }) => depth >= 0) ?? rows[0]);
+    this.place =
+      [tappedWord].flatMap(showing)[0] ?? (atTop ? undefined : (rows.find(({ depth }) => depth >= 0) ?? rows[0]));
   }
 
   restorePlace(): void {

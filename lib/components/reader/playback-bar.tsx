@@ -24,7 +24,12 @@ function PlayButtons() {
     <>
       {underWay && <IconButton icon="stop" label={t("reader.stop")} onPress={() => narrator.stop()} />}
       {!underWay && line > 0 && (
-        <Button kind="tinted" label={t("reader.fromHere")} style={styles.wide} onPress={() => narrator.playFrom(line)} />
+        <Button
+          kind="tinted"
+          label={t("reader.fromHere")}
+          style={styles.wide}
+          onPress={() => narrator.playFrom(line)}
+        />
       )}
       <Button {...main[underWay ? mode : "idle"]} style={styles.wide} />
     </>

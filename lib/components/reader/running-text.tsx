@@ -26,7 +26,14 @@ export function RunningText({ line, face }: { line: Line; face: Face }) {
     if (token === undefined) {
       const padding = { paddingLeft: padLeft, paddingRight: padRight };
       return (
-        <HebrewText key={key} aria-hidden selectable={false} {...face} {...(leftToRight && LEFT_TO_RIGHT)} style={[padding, leftToRight && styles.leftToRight]}>
+        <HebrewText
+          key={key}
+          aria-hidden
+          selectable={false}
+          {...face}
+          {...(leftToRight && LEFT_TO_RIGHT)}
+          style={[padding, leftToRight && styles.leftToRight]}
+        >
           {leftToRight ? text : RIGHT_TO_LEFT_MARK + text}
         </HebrewText>
       );

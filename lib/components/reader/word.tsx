@@ -31,7 +31,17 @@ interface WordProps {
 
 export const LEFT_TO_RIGHT = { lang: "en", dir: "ltr", accessibilityLanguage: "en" };
 
-export const Word = memo(function Word({ line, token, text, face, leftToRight, highlight, state, padLeft, padRight }: WordProps) {
+export const Word = memo(function Word({
+  line,
+  token,
+  text,
+  face,
+  leftToRight,
+  highlight,
+  state,
+  padLeft,
+  padRight,
+}: WordProps) {
   const session = useReaderSession();
   const styles = useStyles();
   const view = useRef<View>(null);

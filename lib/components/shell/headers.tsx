@@ -32,7 +32,7 @@ export function HomeHeader({ title }: { title: string }) {
 }
 
 /** A screen opened from a link has nothing behind it, so it leads to Today. */
-function goBack() {
+export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

@@ -23,6 +23,8 @@ const GLYPHS = {
   pause: "pause",
   stop: "stop",
   playSentence: "play-circle-outline",
+  switchOn: "toggle-switch",
+  switchOff: "toggle-switch-off-outline",
   save: "bookmark-plus-outline",
   saved: "bookmark-check",
   conjugations: "table",

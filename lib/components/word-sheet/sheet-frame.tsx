@@ -122,7 +122,14 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: CORNER.sheet,
     boxShadow: `0 -2px 12px ${colors.ripple}`,
   },
-  handle: { alignSelf: "center", width: 36, height: 4, marginVertical: 6, borderRadius: 2, backgroundColor: colors.border },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: 6,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
   page: { flex: 1 },
   body: { paddingHorizontal: 16, paddingBottom: 12, gap: 6 },
   dock: {

@@ -39,7 +39,13 @@ function Body({ entry }: { entry: Entry }) {
   const { lemmaNikud, lemmaPlain, translit } = entry;
   return (
     <>
-      <Headword ref={top} hebrew={lemmaNikud} plain={spelled(nikudOn, lemmaNikud, lemmaPlain)} translit={translit} size={28}>
+      <Headword
+        ref={top}
+        hebrew={lemmaNikud}
+        plain={spelled(nikudOn, lemmaNikud, lemmaPlain)}
+        translit={translit}
+        size={28}
+      >
         <WordSpeakers url={entry.audioUrl} />
       </Headword>
       <EntryDetails entry={entry} senses={entry.definitions} saved={saved !== null} />
