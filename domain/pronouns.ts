@@ -47,3 +47,8 @@ export function subjectOf({
 export function hebrewPronouns(subject: Subject, nikudOn: boolean): string {
   return PRONOUNS[subject].map((pronoun) => spelled(nikudOn, pronoun, undefined)).join(", ");
 }
+
+/** The feminine plurals in ־נָה. In everyday Hebrew both genders use the form beside them. */
+export function isFormal({ tense, gender, number }: Conjugation): boolean {
+  return (tense === "future" || tense === "imperative") && gender === "f" && number === "pl";
+}

@@ -7,6 +7,6 @@ export interface InflectedForm {
   /** Full vowels after the stressed one: 0 in כָּתַב and לוּחַ, 1 in כָּתַבְתִּי and סֵפֶר. Shva, hataf and furtive patah don't count. */
   vowelsAfterStress: number;
   grammar: Grammar;
-  /** Recognised in a text, but never shown in a table: a variant, a pausal or a literary form. */
+  /** Rare in a text: a variant, a pausal or a literary form. */
   secondary?: boolean;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spelled } from "@/domain/nikud";
-import { hebrewPronouns, subjectOf } from "@/domain/pronouns";
+import { hebrewPronouns, isFormal, subjectOf } from "@/domain/pronouns";
 import type { Conjugation } from "@/domain/wire/content";
 import { playClip, useIsPlayable } from "@/lib/audio/player";
 import { useLearner } from "@/lib/hooks/use-learner";
@@ -20,6 +20,7 @@ function FormText({ form, namesTense }: FormRowProps) {
   const english = [
     namesTense ? t(`conjugations.tenses.${form.tense}`) : undefined,
     subject === undefined ? undefined : t(`conjugations.pronouns.${subject}`),
+    isFormal(form) ? t("conjugations.formal") : undefined,
   ];
   return (
     <View style={styles.text}>

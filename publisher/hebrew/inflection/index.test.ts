@@ -44,7 +44,7 @@ describe("the shipped dictionary", () => {
   });
 
   test("gives each verb whole tenses, and the passives no imperative", () => {
-    const cellsIn = { past: 9, present: 4, future: 8, imperative: 3 };
+    const cellsIn = { past: 9, present: 4, future: 10, imperative: 4 };
     const broken = entries.filter((entry) => {
       const table = conjugationTable(entry);
       const isPassive = entry.binyan === "pual" || entry.binyan === "hufal";

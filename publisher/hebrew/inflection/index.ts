@@ -30,7 +30,8 @@ export function inflect(entry: DictionaryEntry): InflectedForm[] {
 export function conjugationTable(entry: DictionaryEntry): ConjugatedForm[] {
   const verb = principalParts(entry);
   const forms = verb ? finiteForms(entry, verb) : [];
-  return forms.filter(({ secondary }) => !secondary).map((form) => ({ ...form, ...form.grammar }));
+  const firstOfEachCell = forms.filter((form, index) => form.grammar !== forms[index - 1]?.grammar);
+  return firstOfEachCell.map((form) => ({ ...form, ...form.grammar }));
 }
 
 export function infinitiveOf(entry: DictionaryEntry): string | undefined {

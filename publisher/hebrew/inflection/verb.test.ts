@@ -20,14 +20,14 @@ test("a whole table, in the order in which learners recite it", () => {
     words(`
       כָּתַבְתִּי< כָּתַבְתָּ< כָּתַבְתְּ כָּתַב כָּתְבָה כָּתַבְנוּ< כְּתַבְתֶּם כְּתַבְתֶּן כָּתְבוּ
       כּוֹתֵב כּוֹתֶבֶת< כּוֹתְבִים כּוֹתְבוֹת
-      אֶכְתֹּב תִּכְתֹּב תִּכְתְּבִי יִכְתֹּב תִּכְתֹּב נִכְתֹּב תִּכְתְּבוּ יִכְתְּבוּ
-      כְּתֹב כִּתְבִי כִּתְבוּ`),
+      אֶכְתֹּב תִּכְתֹּב תִּכְתְּבִי יִכְתֹּב תִּכְתֹּב נִכְתֹּב תִּכְתְּבוּ תִּכְתֹּבְנָה< יִכְתְּבוּ תִּכְתֹּבְנָה<
+      כְּתֹב כִּתְבִי כִּתְבוּ כְּתֹבְנָה<`),
   );
   expect(table.map(cellName)).toEqual([
     ...words("1-sg 2msg 2fsg 3msg 3fsg 1-pl 2mpl 2fpl 3-pl").map((cell) => `past ${cell}`),
     ...words("-msg -fsg -mpl -fpl").map((cell) => `present ${cell}`),
-    ...words("1-sg 2msg 2fsg 3msg 3fsg 1-pl 2-pl 3-pl").map((cell) => `future ${cell}`),
-    ...words("2msg 2fsg 2-pl").map((cell) => `imperative ${cell}`),
+    ...words("1-sg 2msg 2fsg 3msg 3fsg 1-pl 2-pl 2fpl 3-pl 3fpl").map((cell) => `future ${cell}`),
+    ...words("2msg 2fsg 2-pl 2fpl").map((cell) => `imperative ${cell}`),
   ]);
 });
 
@@ -97,9 +97,9 @@ test("a kamatz katan of the lemma is marked in every form", () => {
   expect(table.map(withStress)).toEqual(expect.arrayContaining(words("ה\u05C7ע\u05C7מְדָה מ\u05C7עֳמָדִים")));
 });
 
-test("literary and colloquial forms are recognised but not shown", () => {
-  const hidden = inflect(write).filter(({ secondary }) => secondary);
-  expect(hidden.map(withStress)).toEqual(expect.arrayContaining(words("תִּכְתֹּבְנָה< כְּתֹבְנָה< כָּתַבְתֶּם< כּוֹתְבֵי")));
+test("literary and colloquial forms are marked as secondary", () => {
+  const rare = inflect(write).filter(({ secondary }) => secondary);
+  expect(rare.map(withStress)).toEqual(expect.arrayContaining(words("תִּכְתֹּבְנָה< כְּתֹבְנָה< כָּתַבְתֶּם< כּוֹתְבֵי")));
 });
 
 test("an exception replaces its cell, and only its first form is shown", () => {
