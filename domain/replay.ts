@@ -9,6 +9,11 @@ export function applyReview(card: Card, grade: Grade, reviewedAt: Date): Card {
   return schedule(card, grade, reviewedAt);
 }
 
+/** How long this grade would put the card away for. It comes from `applyReview`, so it cannot differ from the result. */
+export function previewWait(card: Card, grade: Grade, now: Date): number {
+  return Date.parse(applyReview(card, grade, now).dueAt) - now.getTime();
+}
+
 export function inReviewOrder(a: Review, b: Review): number {
   if (a.reviewedAt !== b.reviewedAt) return a.reviewedAt < b.reviewedAt ? -1 : 1;
   return a.id < b.id ? -1 : 1;
