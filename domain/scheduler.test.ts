@@ -31,17 +31,20 @@ test.each([
   [10, 2.9, EASY, 37.7, 3, "review"],
   [20_000, 2, GOOD, 36_500, 2, "mastered"],
   [36_500, 3, HARD, 36_500, 2.85, "mastered"],
-])("%d days at ease %d, graded %d, gives %d days at ease %d (%s)", (intervalDays, ease, grade, days, nextEase, state) => {
-  expect(schedule({ ...fresh, intervalDays, ease, reps: 4, lapses: 1 }, grade, NOW)).toEqual({
-    savedWordId: fresh.savedWordId,
-    state,
-    ease: nextEase,
-    intervalDays: expect.closeTo(days, 9),
-    dueAt: new Date(NOW.getTime() + Math.round(days * 86_400_000)).toISOString(),
-    reps: 5,
-    lapses: grade === AGAIN ? 2 : 1,
-  });
-});
+])(
+  "%d days at ease %d, graded %d, gives %d days at ease %d (%s)",
+  (intervalDays, ease, grade, days, nextEase, state) => {
+    expect(schedule({ ...fresh, intervalDays, ease, reps: 4, lapses: 1 }, grade, NOW)).toEqual({
+      savedWordId: fresh.savedWordId,
+      state,
+      ease: nextEase,
+      intervalDays: expect.closeTo(days, 9),
+      dueAt: new Date(NOW.getTime() + Math.round(days * 86_400_000)).toISOString(),
+      reps: 5,
+      lapses: grade === AGAIN ? 2 : 1,
+    });
+  },
+);
 
 test("the worked example of docs/scheduling.md", () => {
   const grades = [GOOD, GOOD, EASY, HARD, AGAIN, GOOD, GOOD];

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View, type TextProps } from "react-native";
 import type { SourceSentence } from "@/domain/wire/learner";
 import { usePreferences } from "@/lib/stores/preferences";
+import { HEBREW_FONT, useColors } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
 import { EnglishText, HebrewText } from "../ui/text";
 
@@ -9,22 +10,29 @@ const SIZE = 20;
 /** Keeps a sentence that opens with a Latin word running from the right. */
 const RIGHT_TO_LEFT_MARK = "\u200F";
 
-/** The sentence that a word was saved from, with the word marked. */
-export function SourceSentenceView({ source }: { source: SourceSentence }) {
-  const { t } = useTranslation();
+export function MarkedSentence({ source, ...props }: TextProps & { source: SourceSentence }) {
+  const colors = useColors();
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
   const { before, word, after } = nikudOn ? source.nikud : source.plain;
   return (
+    <HebrewText size={SIZE} {...props}>
+      {RIGHT_TO_LEFT_MARK + before}
+      {/* Not HebrewText: a direction of its own would misplace it beside a number or a Latin word. */}
+      <Text testID="source-word" style={{ fontFamily: HEBREW_FONT.bold, color: colors.primaryText }}>
+        {word}
+      </Text>
+      {after}
+    </HebrewText>
+  );
+}
+
+/** The sentence that a word was saved from, with the word marked, its translation and its sound. */
+export function SourceSentenceView({ source }: { source: SourceSentence }) {
+  const { t } = useTranslation();
+  return (
     <View testID="source-sentence" style={styles.row}>
       <View style={styles.texts}>
-        <HebrewText size={SIZE}>
-          {RIGHT_TO_LEFT_MARK + before}
-          {/* With no direction of its own, which would set it apart from a neighbouring number or Latin word. */}
-          <HebrewText testID="source-word" size={SIZE} bold color="primaryText" {...{ dir: undefined }}>
-            {word}
-          </HebrewText>
-          {after}
-        </HebrewText>
+        <MarkedSentence source={source} />
         <EnglishText variant="detail" color="quietText">
           {source.translation}
         </EnglishText>

@@ -19,6 +19,7 @@ export const CONTENT_MIGRATIONS = [
   CREATE TABLE item_texts (item_id TEXT PRIMARY KEY, json TEXT NOT NULL);
 
   CREATE TABLE entries (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, json TEXT NOT NULL);
+  CREATE INDEX entries_by_spelling ON entries (json ->> 'lemmaPlain', id);
   CREATE TABLE conjugations (lexeme_id TEXT PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE notices (id TEXT PRIMARY KEY, published_at TEXT NOT NULL, json TEXT NOT NULL);
 

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { DeckCard } from "@/lib/review/deck";
+import { themedStyles, TOUCH_TARGET } from "@/lib/theme";
+import { SpeakerButton } from "../audio/speaker-button";
+import { StoredImage } from "../ui/stored-image";
+import { EnglishText, HebrewText } from "../ui/text";
+import { HEADWORD_SIZE } from "./prompt-face";
+import { SourceSentenceView } from "./source-sentence";
+
+export function AnswerFace({ word: { entry, source } }: { word: DeckCard }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <View>
+        <View style={styles.headword}>
+          <HebrewText testID="answer-word" size={HEADWORD_SIZE} bold style={styles.lemma}>
+            {entry.lemmaNikud}
+          </HebrewText>
+          <SpeakerButton url={entry.audioUrl} label={t("review.listen")} />
+        </View>
+        <EnglishText color="quietText" style={styles.centred}>
+          {entry.translit} ·{" "}
+          <EnglishText color="quietText" style={styles.wordClass}>
+            {t(`wordSheet.wordClasses.${entry.wordClass ?? entry.pos}`)}
+          </EnglishText>
+        </EnglishText>
+      </View>
+      <EnglishText variant="heading" style={styles.centred}>
+        {entry.definitions.join("; ")}
+      </EnglishText>
+      {entry.image !== undefined && (
+        <View style={styles.figure}>
+          <StoredImage url={entry.image.url} label="" style={styles.picture} />
+          <EnglishText variant="detail" color="quietText" style={styles.centred}>
+            {entry.image.caption}
+          </EnglishText>
+        </View>
+      )}
+      {source !== null && (
+        <View style={styles.sentence}>
+          <SourceSentenceView source={source} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  headword: { flexDirection: "row", alignItems: "center" },
+  // The padding balances the speaker, so that the word stays in the middle.
+  lemma: { flex: 1, paddingLeft: TOUCH_TARGET, textAlign: "center" },
+  centred: { textAlign: "center" },
+  wordClass: { fontStyle: "italic" },
+  figure: { alignItems: "center", gap: 4 },
+  picture: { width: 96, height: 96 },
+  sentence: { marginTop: 4, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+}));
