@@ -22,12 +22,15 @@ export interface AnalyzedWord {
   before: string;
   after: string;
   script: "hebrew" | "latin" | "digits";
-  /** The best candidate's, or else what the nikud alone gives. */
+  /** The best candidate's or, where none fits the nikud, what the nikud alone gives. */
   plain: string;
   translit?: string;
-  /** Best first. */
+  /**
+   * Best first, one for each entry and each way of saying it. Where forms of one entry sound alike, as "you will
+   * write" and "she will write" do, the candidate has only the grammar that they share.
+   */
   candidates: Candidate[];
-  /** Whether publishing takes the first candidate without asking. */
+  /** Whether publishing takes the first candidate, with its sound, without asking. */
   sure: boolean;
   expression?: DictionaryEntry;
 }

@@ -8,8 +8,8 @@ export interface Weighed {
   probability: number;
 }
 
-/** A reading with less than this share of its entry's best is not worth a question. */
-const LIVE_SHARE = 0.05;
+/** A reading with less than this share of its entry's best is dropped. */
+const LIVE_SHARE = 0.01;
 
 function groupBy<Key>(items: readonly Weighed[], keyOf: (candidate: Candidate) => Key): Weighed[][] {
   const groups = new Map<Key, Weighed[]>();

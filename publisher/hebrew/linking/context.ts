@@ -74,6 +74,7 @@ function afterNoun(noun: Reading, next: Reading): number {
   if (posOf(next) === "verb") {
     if (grammar.tense === "infinitive") return 0;
     if (next.prefixes.article) return agrees ? -1 : 1.5;
+    if (noun.prefixes.preposition !== undefined) return 0;
     return !agrees ? 1.6 : isDefinite(noun) ? -0.7 : 0.3;
   }
   if (posOf(next) === "pronoun" && next.prefixes.article) return noun.prefixes.article ? -2 : 1;
@@ -97,7 +98,7 @@ function afterPronoun(pronoun: Reading, next: Reading): number {
   const subject = SUBJECTS[plainOf(pronoun)];
   if (!subject || opensPhrase(next) || pronoun.prefixes.article || pronoun.prefixes.preposition !== undefined) return 0;
   const grammar = grammarOf(next);
-  if (posOf(next) === "verb" && grammar.tense !== "infinitive") return agree(subject, grammar) ? -1.8 : 2.5;
+  if (posOf(next) === "verb" && grammar.tense !== "infinitive") return agree(subject, grammar) ? -1.8 : 5;
   if (posOf(next) === "adjective") return agree(subject, grammar) ? -0.7 : 1.5;
   return subject.person === "3" ? 0 : next.prefixes.article ? 2 : 1;
 }

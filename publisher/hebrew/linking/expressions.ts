@@ -170,11 +170,14 @@ export function createExpressionFinder(entries: readonly DictionaryEntry[]) {
     const keys = new Set([skeleton, skeleton.replace(/^ה/, ""), ...lemmas]);
     const possible = [...new Set([...keys].flatMap((key) => bySecondWord.get(key) ?? []))];
     possible.sort((a, b) => b.words.length - a.words.length || a.expression.frequency - b.expression.frequency);
-    for (const wording of possible) {
+    const [best, ...others] = possible.flatMap((wording): Match[] => {
       wording.parts ??= partsOf(wording.expression, wording.words);
       const readings = withFittingArticle(wording.expression, match(wording.parts, slots, start) ?? []);
-      if (readings.every((word) => word.length > 0)) return { expression: wording.expression, readings };
-    }
-    return undefined;
+      return readings.every((word) => word.length > 0) ? [{ expression: wording.expression, readings }] : [];
+    });
+    // עַל יָדוֹ is "beside him" or "by him", and choosing would be a guess.
+    const isRival = ({ expression, readings }: Match) =>
+      readings.length === best?.readings.length && expression.lemma !== best.expression.lemma;
+    return others.some(isRival) ? undefined : best;
   };
 }

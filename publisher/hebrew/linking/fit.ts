@@ -65,9 +65,13 @@ function dageshCost(typed: boolean, unit: Unit, at: number, isPointed: boolean):
 }
 
 /** What it costs that a unit without nikud is spelled with more or fewer vowel letters than the standard has. */
-function spellingCost(letters: string, standard: string, unit: Unit, isLast: boolean): number {
+function spellingCost(letters: string, standard: string, unit: Unit, shape: Shape): number {
+  const [isLast, isStressed] = [unit === shape.units.at(-1), unit === shape.units[shape.stress]];
   if (letters.length < pointedLetters(unit).length) return isLast ? Infinity : 12;
-  if (letters.length > standard.length) return unit.vowel === SEGOL ? 7 : unit.vowel === HIRIK ? 4 : 3;
+  if (letters.length > standard.length) {
+    const isRarelySpelled = unit.vowel === SEGOL || (unit.vowel === TSERE && isStressed);
+    return isRarelySpelled ? 8 : unit.vowel === HIRIK ? 4 : 3;
+  }
   if (unit.vowel === HOLAM || unit.vowel === KUBUTZ) return 6;
   if (unit.vowel === HIRIK) return 4;
   return "וי".includes(unit.char) && !isLast ? 3 : 1.5;
@@ -118,7 +122,7 @@ export function fitCost(typed: Typed, shape: Shape): number {
         cost += vowelCost(vowel, unit, isO) + (written === standard || ending === unit.mater ? 0 : UNUSUAL_SPELLING);
       else cost += missingVowelCost(unit, at === shape.units.length - 1, typed);
       if (vowel === "" && written !== standard && !isVavAfterPrefix && !(typed.fullyPointed && ending === unit.mater)) {
-        cost += spellingCost(written, standard, unit, at === shape.units.length - 1);
+        cost += spellingCost(written, standard, unit, shape);
       }
       best = Math.min(best, cost + costFrom(at + 1, end));
     }

@@ -1,5 +1,6 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { AnalyzedWord } from "../analysis";
+import { GERSHAYIM } from "../letters";
 import { transliterate } from "../sounds";
 import { fullSpelling } from "../spelling";
 import { tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
@@ -43,7 +44,8 @@ function optionsFor({ word, typed, readings, expression }: WordInClause): Option
   const limit = (readings[0]?.cost ?? 0) + HOPELESS;
   const options: Option[] = readings.filter(({ cost }) => cost < limit).map((value) => ({ value, cost: value.cost }));
   if (expression) return options;
-  const cost = 10 + 1.2 * Math.min(typed.letters.length, 12) + (typed.fullyPointed ? 9 : 0);
+  const isDistinctive = typed.fullyPointed || typed.letters.some(({ char, geresh }) => geresh || char === GERSHAYIM);
+  const cost = 10 + 1.2 * Math.min(typed.letters.length, 12) + (isDistinctive ? 9 : 0);
   return [...options, { value: "unknown", cost }];
 }
 

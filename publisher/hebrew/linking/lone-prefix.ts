@@ -1,7 +1,7 @@
 import { stripNikud } from "@/domain/nikud";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { AnalyzedWord, Candidate } from "../analysis";
-import { PATAH } from "../letters";
+import { PATAH, SHVA } from "../letters";
 import { joinSounds } from "../sounds/sound";
 import { SLIP } from "./fit";
 import { pointPrefixes } from "./pointed-prefixes";
@@ -10,7 +10,7 @@ import type { TypedWord } from "./readings";
 import { prefixParts, sayPrefixes } from "./write-reading";
 
 const ANY_WORD = { char: "ת", vowel: PATAH, stressed: false };
-const BEFORE_SHVA = { ...ANY_WORD, vowel: "\u05B0" };
+const BEFORE_SHVA = { ...ANY_WORD, vowel: SHVA };
 
 export type PrefixEntries = ReadonlyMap<string, DictionaryEntry>;
 

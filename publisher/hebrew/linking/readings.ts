@@ -1,12 +1,21 @@
 import { stripNikud } from "@/domain/nikud";
-import { GERESH, KAMATZ, isHebrewLetter, parseLetters, writeLetters, type Letter } from "../letters";
+import {
+  GERESH,
+  KAMATZ,
+  KAMATZ_KATAN,
+  SHVA,
+  isHebrewLetter,
+  parseLetters,
+  writeLetters,
+  type Letter,
+} from "../letters";
 import { hasNikud, isFullyPointed } from "../words/units";
 import { SLIP, WORST_FIT, fitCost, type Typed } from "./fit";
 import type { Lexicon, Listing } from "./lexicon";
 import { entryCost, formCost, prefixCost } from "./likelihood";
 import { pointPrefixes, type PrefixLetter } from "./pointed-prefixes";
 import { possiblePrefixes, type Prefixes } from "./prefixes";
-import { isAbbreviation, pausalShapes, type Shape } from "./shape";
+import { isAbbreviation, pausalShapes, shapeAfterArticle, type Shape } from "./shape";
 
 /** One way to take a word apart, before its neighbours are considered. */
 export interface Reading {
@@ -28,6 +37,7 @@ export interface TypedWord {
 /** No Hebrew word with all of its prefixes and suffixes comes near this. */
 const LONGEST_WORD = 40;
 const PAUSE_COST = 3;
+const UNPROVEN_COST = 3;
 
 export function parseTyped(word: string): TypedWord {
   const letters = parseLetters(word);
@@ -56,7 +66,7 @@ function stemFits(typed: Typed, { shape, spelledAs }: Listing): { shape: Shape; 
 
 function hasSameVowels(letters: readonly Letter[], shape: Shape): boolean {
   const vowels = (word: string) => word.replace(/[^\u05B1-\u05B8]/g, "");
-  return vowels(writeLetters(letters)) === vowels(shape.form.nikud.replaceAll("\u05C7", KAMATZ));
+  return vowels(writeLetters(letters)) === vowels(shape.form.nikud.replaceAll(KAMATZ_KATAN, KAMATZ));
 }
 
 export function fitPrefixes(prefixes: Prefixes, word: TypedWord, shape: Shape) {
@@ -66,13 +76,26 @@ export function fitPrefixes(prefixes: Prefixes, word: TypedWord, shape: Shape) {
   const pointed = pointPrefixes(prefixes, word.letters, start);
   // An abbreviation shows no vowel for the prefix to follow, so any of the prefix's own vowels will do.
   if (isPointed || pointed.cost < SLIP) return pointed;
-  const beforeShva = pointPrefixes(prefixes, word.letters, { ...start, vowel: "\u05B0" });
+  const beforeShva = pointPrefixes(prefixes, word.letters, { ...start, vowel: SHVA });
   return beforeShva.cost < pointed.cost ? beforeShva : pointed;
 }
 
 export function typedStem(word: TypedWord, prefixes: Prefixes): Typed {
   const { length } = prefixes.letters;
   return { letters: word.letters.slice(length), fullyPointed: word.fullyPointed, hasPrefix: length > 0 };
+}
+
+/** A variant pointing needs nikud to speak for it, and so does הַגַּן for הַגָּן. */
+function listingsAfter(prefixes: Prefixes, word: TypedWord, listings: readonly Listing[]) {
+  return listings.flatMap((listing) => {
+    const unproven = word.vowelled ? 0 : UNPROVEN_COST;
+    const lengthened = prefixes.article ? shapeAfterArticle(listing.shape) : undefined;
+    if (!lengthened) return { listing, cost: listing.shape.form.secondary ? unproven : 0 };
+    return [
+      { listing: { shape: lengthened }, cost: 0 },
+      { listing, cost: 2 * unproven },
+    ];
+  });
 }
 
 /** Every entry, form and set of prefixes that the word could be, cheapest first. */
@@ -84,9 +107,13 @@ export function findReadings(word: TypedWord, lexicon: Lexicon): Reading[] {
     const isOneLetter = typed.letters.filter(({ char }) => isHebrewLetter(char)).length < 2;
     if (isOneLetter && typed.letters[0]?.geresh !== true) continue;
     if (prefixes.clause === "ה" && !word.vowelled) continue;
-    for (const listing of lexicon.lookUp(plainLetters(typed.letters))) {
+    for (const { listing, cost: listingCost } of listingsAfter(
+      prefixes,
+      word,
+      lexicon.lookUp(plainLetters(typed.letters)),
+    )) {
       const { entry, form } = listing.shape;
-      const prior = entryCost(entry) + formCost(entry, form) + prefixCost(entry, form.grammar, prefixes);
+      const prior = listingCost + entryCost(entry) + formCost(entry, form) + prefixCost(entry, form.grammar, prefixes);
       if (prior === Infinity) continue;
       for (const { shape, cost: stemCost, pausal } of stemFits(typed, listing)) {
         if (stemCost >= WORST_FIT) continue;

@@ -35,6 +35,14 @@ function withStressedVowel(shape: Shape, at: number, vowel: string): Shape {
   return { ...shape, units, sounds, spelling, stress: at };
 }
 
+const LENGTHENED_BY_ARTICLE = new Set(["אֶרֶץ", "הַר", "עַם", "חַג", "גַּן", "פַּר"].map((lemma) => lemma.normalize("NFC")));
+
+/** A few nouns change their vowel after the article: הָאָרֶץ, הָעָם, הֶחָג. */
+export function shapeAfterArticle(shape: Shape): Shape | undefined {
+  const changes = shape.entry.pos === "noun" && LENGTHENED_BY_ARTICLE.has(shape.form.nikud);
+  return changes ? withStressedVowel(shape, shape.stress, KAMATZ) : undefined;
+}
+
 /** What a form may become at the end of a line of verse: אָרֶץ for אֶרֶץ, יִזְרָחוּ for יִזְרְחוּ. */
 export function pausalShapes(shape: Shape): Shape[] {
   const { units, stress, entry } = shape;

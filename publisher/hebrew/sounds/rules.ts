@@ -68,7 +68,9 @@ function isShvaSaid(units: readonly Unit[], at: number, previous: Sound | undefi
   if (!unit || !next) return at === 0;
   if (next.vowel === SHVA) return at === 0 && "ובל".includes(unit.char);
   if (next.vowel === "" && at + 2 === units.length) return false;
-  if (medialForm(unit.char) === medialForm(next.char) || consonantOf(unit) === consonantOf(next)) return true;
+  if (medialForm(unit.char) === medialForm(next.char)) return true;
+  const closesSyllable = [PATAH, HIRIK].includes(units[at - 1]?.vowel ?? "");
+  if (consonantOf(unit) === consonantOf(next) && !closesSyllable) return true;
   if (startsWord(units, at)) {
     if ("אהע".includes(next.char) || (unit.char === "ב" && "מפ".includes(next.char))) return true;
     if ("דטת".includes(unit.char)) return "דטתצ".includes(next.char);

@@ -43,7 +43,7 @@ const FOREIGN = anyOf(
   "ג\\*?:ר[aA]פ",
   "(?:[aAEou]|iי|C:|C[aAeEiou].*[ei])C:י(?:Aה|o)$",
   // Clusters and runs of open syllables that no Hebrew pattern makes
-  "[^י]:[טקגפ]\\*?:[רלטס]",
+  "^(?!.{0,6}[מיתנה]\\*?iC:C:).*[^י]:[טקגפ]\\*?:[רלטס]",
   "[aAeiou]י?נ:[טקג]\\*?(?::|[aAeiou].*[aAeEiou])",
   "^(?![הותמניש])(?!.*[חעה].)C(?:A|o|iי|E|e)(?![א-ת]\\*)C(?:[Aoe]|[iE]י)C[aAeEiou]",
   "^(?![הותמניש])(?!.*[חע])(?=.*[טסקג])(?!.*iי\\*)(?:C[aAeEiou]י?(?:C:)?){3}C[aAeEiou]",

@@ -48,8 +48,9 @@ function doublesYod(units: readonly Unit[], unit: Unit, at: number): boolean {
   const endsName = next.char === "ה" && next.vowel === KUBUTZ;
   if (next.char === "י" || endsName) return false;
   if (isSilent(next)) return before.vowel === HIRIK;
-  const isLikeBayit =
-    unit.vowel === HIRIK && !unit.dagesh && at + 2 === units.length && (at === 1 || !"םןך".includes(next.char));
+  const isOneSyllableStem =
+    at === 1 || (at === 2 && "הבלכו".includes(units[0]?.char ?? "") && !"םך".includes(next.char));
+  const isLikeBayit = unit.vowel === HIRIK && !unit.dagesh && at + 2 === units.length && isOneSyllableStem;
   return !isLikeBayit;
 }
 
