@@ -7,7 +7,7 @@ const SLOW_RATE = 0.6;
 /** A player's clock can stop this many seconds short of a clip's stated length. */
 const END_TOLERANCE = 0.25;
 
-export type ClipSource = Pick<MediaCache, "open" | "opened"> & Partial<Pick<MediaCache, "repair">>;
+export type ClipSource = Pick<MediaCache, "open" | "opened" | "repair"> & Partial<Pick<MediaCache, "repair">>;
 export type ClipEnd = "finished" | "failed" | "interrupted";
 
 export interface ClipOptions {
@@ -18,11 +18,13 @@ export interface ClipOptions {
 
 interface Clip extends ClipOptions {
   source: ClipSource;
+  source: ClipSource;
   url: string;
   /** Known once the file is on the phone. */
   uri?: string;
   loaded: boolean;
   paused: boolean;
+  repaired?: boolean;
 }
 
 /** Plays one clip at a time through one speaker. The newest request always wins. */
@@ -43,13 +45,7 @@ export class ClipPlayer {
     if (clip.uri !== undefined) return this.start(clip);
 
     this.speaker?.pause();
-    source.open(url).then(
-      (uri) => {
-        clip.uri = uri;
-        this.start(clip);
-      },
-      (error: unknown) => this.fail(clip, error),
-    );
+    void this.startOnceOpen(clip);
   }
 
   pause(): void {
@@ -99,6 +95,16 @@ export class ClipPlayer {
     return clip.slow ? SLOW_RATE : this.rate;
   }
 
+  private async startOnceOpen(clip: Clip): Promise<void> {
+    try {
+      if (clip.repaired) await clip.source.repair(clip.url);
+      clip.uri = await clip.source.open(clip.url);
+      this.start(clip);
+    } catch (error) {
+      this.fail(clip, error);
+    }
+  }
+
   private start(clip: Clip): void {
     if (clip !== this.clip || clip.paused || clip.uri === undefined) return;
     try {
@@ -118,11 +124,12 @@ export class ClipPlayer {
     if (position > duration / 2 && (!playing || duration - position < END_TOLERANCE)) this.end("finished");
   }
 
+  /** The phone's copy may be what is broken, so it is fetched again before giving up. */
   private onError(): void {
-    if (!this.clip?.loaded) return;
-    // The stored copy may be damaged, and then the next tap has a good one.
-    this.clip.source.repair?.(this.clip.url).catch(recordProblem);
-    this.fail(this.clip, new Error(`${this.clip.url} cannot be played`));
+    const { clip } = this;
+    if (!clip?.loaded) return;
+    if (clip.repaired) return this.fail(clip, new Error(`${clip.url} cannot be played`));
+    void this.startOnceOpen(Object.assign(clip, { repaired: true, loaded: false, uri: undefined }));
   }
 
   private fail(clip: Clip, error: unknown): void {

@@ -9,6 +9,7 @@ import type { Line, Reading } from "@/lib/db/content/records";
 import { markRead } from "@/lib/db/learner/marks";
 import type { WordStates } from "@/lib/hooks/use-word-states";
 import { showProblem, showToast } from "@/lib/toasts";
+import { createClipWarmer } from "./clip-warmer";
 import { clipFor, type Occurrence } from "./occurrence";
 
 interface ReaderState {
@@ -49,6 +50,7 @@ export function createReaderSession({ media, db }: Learner, { item, lines, entri
     store,
     narrator,
     finish,
+    warm: createClipWarmer(media),
     tapWord(occurrence: Occurrence, view: View | null) {
       const { lexemeId, expressionId } = occurrence.token;
       playClip(media, clipFor(occurrence, entries.get(lexemeId ?? expressionId ?? "")));

@@ -5,9 +5,7 @@ import { lexemeIdsIn } from "@/lib/db/content/readings";
 import type { Reading } from "@/lib/db/content/records";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { useWordStates } from "@/lib/hooks/use-word-states";
-import { onReconnect } from "@/lib/platform/reconnect";
 import { createReaderSession, ReaderContext, useReaderSession, useReaderState } from "@/lib/reader/reader-session";
-import { warmMedia } from "@/lib/reader/warm-media";
 import { BackHeader } from "../shell/headers";
 import { Screen } from "../shell/screen";
 import { occurrencePage } from "../word-sheet/occurrence-page";
@@ -18,23 +16,6 @@ import { TextPage } from "./text-page";
 import { ViewSwitches } from "./view-switches";
 
 const SHEET = { shareOfScreen: 0.5, leastHeight: 320 };
-/** Lets the first screenful be drawn before the files are opened. */
-const WARM_AFTER_MS = 200;
-
-function useWarmMedia(reading: Reading) {
-  const { media } = useLearner();
-  useEffect(() => {
-    const leaving = new AbortController();
-    const warm = () => void warmMedia(media, reading, leaving.signal);
-    const timer = setTimeout(warm, WARM_AFTER_MS);
-    const unsubscribe = onReconnect(warm);
-    return () => {
-      leaving.abort();
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [media, reading]);
-}
 
 function Underlines({ reading }: { reading: Reading }) {
   const { store } = useReaderSession();
@@ -59,7 +40,6 @@ export function Reader({ reading }: { reading: Reading }) {
   const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * SHEET.shareOfScreen);
   const { item, lines, images, entries } = reading;
   useAudioWhileFocused();
-  useWarmMedia(reading);
 
   return (
     <ReaderContext value={session}>

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -23,6 +23,7 @@ export const SentenceRow = memo(function SentenceRow({ line, index }: { line: Li
   const translated = useReaderState((state) => state.translateAll || state.translated.has(line.id));
   const playable = useIsPlayable(line.audioUrl);
   const sounding = mode === "one" || mode === "all";
+  useEffect(() => session.warm(line), [session, line]);
 
   return (
     <View
