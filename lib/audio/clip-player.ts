@@ -7,7 +7,7 @@ const SLOW_RATE = 0.6;
 /** A player's clock can stop this many seconds short of a clip's stated length. */
 const END_TOLERANCE = 0.25;
 
-export type ClipSource = Pick<MediaCache, "open" | "opened" | "repair"> & Partial<Pick<MediaCache, "repair">>;
+export type ClipSource = Pick<MediaCache, "open" | "opened" | "repair">;
 export type ClipEnd = "finished" | "failed" | "interrupted";
 
 export interface ClipOptions {
@@ -17,7 +17,6 @@ export interface ClipOptions {
 }
 
 interface Clip extends ClipOptions {
-  source: ClipSource;
   source: ClipSource;
   url: string;
   /** Known once the file is on the phone. */
