@@ -10,12 +10,12 @@ import { Sessions } from "./auth/sessions";
 import { Tokens } from "./auth/tokens";
 import { LIFETIMES, RATE_LIMITS, type Lifetimes, type RateLimits } from "./limits";
 import type { Store } from "./store";
-import type { Learner } from "./store/sessions";
+import type { Caller } from "./store/sessions";
 
 declare module "fastify" {
   interface FastifyRequest {
     /** Set on every route that needs a token. */
-    learner: Learner;
+    caller: Caller;
   }
 }
 

@@ -1,9 +1,12 @@
+import { z } from "zod";
 import { MAX_ID_LENGTH } from "@/domain/wire/learner";
 import { ROW_KEYS, syncOpSchema, type SyncOp, type SyncReply } from "@/domain/wire/sync";
 import { describeIssue } from "./errors";
 
 type Rejection = SyncReply["rejected"][number];
 type Fault = Omit<Rejection, "id">;
+
+const compiledOpSchema = z.compile(syncOpSchema);
 
 function faultIn(op: SyncOp, userId: string): Fault | undefined {
   const key = ROW_KEYS[op.table];
@@ -25,7 +28,7 @@ export function screenOps(inputs: readonly unknown[], userId: string): { valid: 
   const valid: SyncOp[] = [];
   const rejected: Rejection[] = [];
   for (const input of inputs) {
-    const { data: op, error } = syncOpSchema.safeParse(input);
+    const { data: op, error } = compiledOpSchema.safeParse(input);
     const fault = error === undefined ? faultIn(op, userId) : { code: "malformed_op", message: describeIssue(error) };
     if (fault === undefined) valid.push(op!);
     else rejected.push({ id: idOf(input), ...fault });

@@ -3,7 +3,7 @@ import { accountDeleted, Refusal } from "../errors";
 import type { Lifetimes } from "../limits";
 import type { Store } from "../store";
 import type { Account } from "../store/accounts";
-import type { Learner } from "../store/sessions";
+import type { Caller } from "../store/sessions";
 import type { SessionName, Tokens } from "./tokens";
 
 const sessionEnded = () => new Refusal(401, "session_ended", "Your session has ended. Sign in again.");
@@ -39,15 +39,15 @@ export class Sessions {
   }
 
   /** One read by primary key, so that a sign-out, a reset or a deletion holds at once in every process. */
-  async authenticate(authorization = ""): Promise<Learner> {
+  async authenticate(authorization = ""): Promise<Caller> {
     const token = /^bearer +(\S+)$/i.exec(authorization)?.[1];
     const claims = token === undefined ? undefined : this.tokens.readAccess(token);
     if (claims === undefined) throw new Refusal(401, "unauthorized", "Sign in, and send the access token.");
-    const learner = await this.store.sessions.learnerOf(claims.sessionId);
-    if (learner?.id !== claims.userId) throw await this.whyEnded(claims);
+    const caller = await this.store.sessions.callerOf(claims.sessionId);
+    if (caller?.id !== claims.userId) throw await this.whyEnded(claims);
     if (claims.expiresAt <= this.now().getTime())
       throw new Refusal(401, "token_expired", "The access token has expired.");
-    return learner;
+    return caller;
   }
 
   /** A device clears its data when told of a deletion, so an account that is merely unknown must not count. */

@@ -6,6 +6,8 @@ export interface SessionName {
   sessionId: string;
 }
 
+type AccessGrant = SessionName & { expiresAt: number };
+
 interface Claims {
   sub: string;
   sid: string;
@@ -13,11 +15,14 @@ interface Claims {
 }
 
 const REFRESH_TOKEN = /^([\da-f-]{36})\.([\w-]{22})\.[\w-]{43}$/;
+const REMEMBERED_SIGNATURES = 5000;
 
 /** Everything that is made from the signing secret. Times are in milliseconds. */
 export class Tokens {
   private readonly sign;
   private readonly verify;
+  /** A device syncs after every grade with the same token, whose signature need be checked only once. */
+  private readonly verified = new Map<string, AccessGrant>();
 
   constructor(private readonly secret: string) {
     this.sign = createSigner({ key: secret, algorithm: "HS256", noTimestamp: true });
@@ -29,13 +34,8 @@ export class Tokens {
     return this.sign({ sub: userId, sid: sessionId, exp: Math.ceil(expiresAt / 1000) } satisfies Claims);
   }
 
-  readAccess(token: string): (SessionName & { expiresAt: number }) | undefined {
-    try {
-      const { sub, sid, exp } = this.verify(token) as Claims;
-      return { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
-    } catch {
-      return undefined;
-    }
+  readAccess(token: string): AccessGrant | undefined {
+    return this.verified.get(token) ?? this.verifyAccess(token);
   }
 
   newSession(userId: string): SessionName & { refreshToken: string } {
@@ -56,5 +56,17 @@ export class Tokens {
 
   derive(purpose: string, input: string): Buffer {
     return createHmac("sha256", this.secret).update(`${purpose} ${input}`).digest();
+  }
+
+  private verifyAccess(token: string): AccessGrant | undefined {
+    try {
+      const { sub, sid, exp } = this.verify(token) as Claims;
+      const grant = { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
+      if (this.verified.size >= REMEMBERED_SIGNATURES) this.verified.clear();
+      this.verified.set(token, grant);
+      return grant;
+    } catch {
+      return undefined;
+    }
   }
 }

@@ -49,7 +49,7 @@ export function contentRoutes(app: Routes, { store, now }: Context): void {
         response: { 200: feedPageSchema },
       },
     },
-    ({ query: { since = "" } }) => store.feed.page(since === "" ? 0 : Date.parse(since), today()),
+    ({ caller, query: { since = "" } }) => store.feed.page(since === "" ? 0 : Date.parse(since), today(), caller),
   );
 
   app.get(

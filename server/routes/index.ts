@@ -11,10 +11,10 @@ export async function apiRoutes(app: Routes, context: Context): Promise<void> {
   await app.register((scope: Routes) => authRoutes(scope, context));
 
   await app.register((signedIn: Routes, _options, done) => {
-    signedIn.decorateRequest("learner");
+    signedIn.decorateRequest("caller");
     // Before the body is read, so that a stranger cannot make us parse a large one.
     signedIn.addHook("onRequest", async (request) => {
-      request.learner = await context.sessions.authenticate(request.headers.authorization);
+      request.caller = await context.sessions.authenticate(request.headers.authorization);
     });
     contentRoutes(signedIn, context);
     learnerRoutes(signedIn, context);

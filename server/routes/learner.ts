@@ -35,12 +35,12 @@ export function learnerRoutes(app: Routes, { store, now }: Context): void {
         response: { 200: syncReplySchema },
       },
     },
-    async ({ learner, body, query }) => {
+    async ({ caller, body, query }) => {
       if (body.length > MAX_OPS_PER_CALL) {
         throw new Refusal(413, "too_large", `Send at most ${MAX_OPS_PER_CALL} ops at a time.`);
       }
-      const { valid, rejected } = screenOps(body, learner.id);
-      const download = await store.sync.exchange(learner, valid, parseCursor(query.cursor));
+      const { valid, rejected } = screenOps(body, caller.id);
+      const download = await store.sync.exchange(caller, valid, parseCursor(query.cursor));
       if (download === undefined) throw accountDeleted();
       return { accepted: valid.map(({ id }) => id), rejected, ...download };
     },
@@ -55,10 +55,10 @@ export function learnerRoutes(app: Routes, { store, now }: Context): void {
         response: NO_CONTENT,
       },
     },
-    async ({ learner, params: { id: noticeId } }, reply) => {
+    async ({ caller, params: { id: noticeId } }, reply) => {
       const seenAt = now().toISOString();
       const row = { noticeId, seenAt, updatedAt: seenAt };
-      const upload = await store.sync.upload(learner, [
+      const upload = await store.sync.upload(caller, [
         { id: randomUUID(), table: "NoticeSeen", rowId: noticeId, op: "upsert", createdAt: seenAt, row },
       ]);
       if (upload === undefined) throw accountDeleted();
@@ -69,8 +69,8 @@ export function learnerRoutes(app: Routes, { store, now }: Context): void {
   app.delete(
     "/me",
     { schema: { summary: "Delete the learner's data and close the account", response: NO_CONTENT } },
-    async ({ learner }, reply) => {
-      await store.accounts.erase(learner);
+    async ({ caller }, reply) => {
+      await store.accounts.erase(caller);
       return reply.code(204).send();
     },
   );

@@ -6,15 +6,6 @@ export type UnpublishedItem = Omit<ContentItem, "updatedAt">;
 export type UnpublishedBundle = Omit<ContentBundle, "items"> & { items: UnpublishedItem[] };
 export type RecordDraft = Omit<ContentRecord, "stamp" | "was_out">;
 
-export const emptyBundle = (): ContentBundle => ({
-  items: [],
-  sentences: [],
-  tokens: [],
-  images: [],
-  lexemes: [],
-  conjugations: [],
-});
-
 function groupBy<Value>(values: readonly Value[], keyOf: (value: Value) => string | undefined) {
   const groups = new Map<string | undefined, Value[]>();
   for (const value of values) {

@@ -2,9 +2,9 @@ import { sql } from "kysely";
 import { addDays } from "@/domain/calendar";
 import { RECENT_DAYS, type ContentBundle, type FeedPage, type Notice } from "@/domain/wire/content";
 import { batches, withinBudget } from "./batches";
-import { bundleOf, emptyBundle } from "./bundle-records";
+import { bundleOf } from "./bundle-records";
 import type { ContentStore } from "./content";
-import type { ContentRecord, Queries, Tables } from "./tables";
+import type { ContentRecord, FeedHead, Queries } from "./tables";
 
 export const FEED_PAGE_BYTES = 512 * 1024;
 const FEED_PAGE_RECORDS = 1000;
@@ -12,25 +12,32 @@ const FEED_PAGE_RECORDS = 1000;
 const isOut = ({ withdrawn, day }: Pick<ContentRecord, "withdrawn" | "day">, today: string) =>
   withdrawn === 0 && (day === null || day <= today);
 
+const emptyPage = (cursor: string): FeedPage => ({
+  items: [],
+  sentences: [],
+  tokens: [],
+  images: [],
+  lexemes: [],
+  conjugations: [],
+  notices: [],
+  withdrawn: [],
+  cursor,
+  hasMore: false,
+});
+
 /** The reading side of the feed. `today` is the day in Jerusalem. */
 export class FeedStore {
-  private readonly headQuery;
-
   constructor(
     private readonly db: Queries,
     private readonly content: ContentStore,
-  ) {
-    this.headQuery = db.selectFrom("feed_head").selectAll().compile();
-  }
+  ) {}
 
-  /** What changed after `since`, a stamp. */
-  async page(since: number, today: string): Promise<FeedPage> {
-    const head = await this.head(today);
+  /** What changed after `since`, a stamp. A caller that has just read the head passes it in. */
+  async page(since: number, today: string, knownHead?: FeedHead): Promise<FeedPage> {
+    const head = await this.head(today, knownHead);
     // Stamps follow the clock, so even a restored database passes every cursor that is not in the future.
     const start = since > Math.max(head, Date.now()) ? 0 : since;
-    if (start >= head) {
-      return { ...emptyBundle(), notices: [], withdrawn: [], cursor: new Date(head).toISOString(), hasMore: false };
-    }
+    if (start >= head) return emptyPage(new Date(head).toISOString());
 
     const firstRecentDay = addDays(today, -RECENT_DAYS);
     const { records, hasMore } = await this.recordsBetween(start, head, firstRecentDay);
@@ -66,8 +73,8 @@ export class FeedStore {
   }
 
   /** The newest stamp, once everything due by today is out. */
-  private async head(today: string): Promise<number> {
-    const [head] = (await this.db.executeQuery(this.headQuery)).rows as [Tables["feed_head"]];
+  private async head(today: string, known?: FeedHead): Promise<number> {
+    const head = known ?? (await this.db.selectFrom("feed_head").selectAll().executeTakeFirstOrThrow());
     if (head.next_release_day === null || head.next_release_day > today) return head.stamp;
     await this.content.releaseDue(today);
     return this.head(today);

@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
-import { Kysely, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect, type CompiledQuery } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import type { Connection, Tables } from "./tables";
 
@@ -45,6 +45,10 @@ export function connectPostgres(databaseUrl: string): Connection {
   return {
     engine: "postgres",
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    prepare:
+      <Row>(name: string, query: CompiledQuery<Row>) =>
+      async (...values) =>
+        (await pool.query({ name, text: query.sql, values })).rows as Row[],
     copyTo: (file) => dump(databaseUrl, file),
     scrub: () => Promise.resolve(),
   };

@@ -1,31 +1,35 @@
 import { lockLearner, type Account } from "./accounts";
 import { digest } from "./digest";
-import type { Queries } from "./tables";
+import type { HistoryHead } from "./sync-cursor";
+import type { Connection, FeedHead, Queries } from "./tables";
 
 /** A signed-in learner, with the end of their history as it stood when the request came. */
-export interface Learner {
+export interface Learner extends HistoryHead {
   key: number;
   id: string;
-  sequence: number;
-  mark: number;
 }
+
+/** Most calls only ask whether anything is new. Reading the ends along with the session answers them in one query. */
+export type Caller = Learner & FeedHead;
 
 /** Refresh tokens are stored only as hashes. Times are in milliseconds. */
 export class SessionStore {
-  private readonly learnerQuery;
+  private readonly db: Queries;
+  private readonly findCaller: (sessionId: string) => Promise<Caller[]>;
 
-  constructor(private readonly db: Queries) {
-    // Compiled once, because it runs for every request.
-    this.learnerQuery = db
+  constructor(connection: Connection) {
+    this.db = connection.db;
+    const query = this.db
       .selectFrom("sessions")
       .innerJoin("learners", "learners.key", "sessions.learner")
-      .select(["learners.key", "learners.id", "learners.sequence", "learners.mark"])
-      .where("sessions.id", "=", "")
-      .compile();
+      .crossJoin("feed_head")
+      .select(["key", "learners.id", "sequence", "mark", "stamp", "next_release_day"])
+      .where("sessions.id", "=", "");
+    this.findCaller = connection.prepare("caller", query.compile());
   }
 
-  async learnerOf(sessionId: string): Promise<Learner | undefined> {
-    return (await this.db.executeQuery<Learner>({ ...this.learnerQuery, parameters: [sessionId] })).rows[0];
+  async callerOf(sessionId: string): Promise<Caller | undefined> {
+    return (await this.findCaller(sessionId))[0];
   }
 
   /** False when the account was erased, or its password reset, since it was read. */

@@ -89,6 +89,12 @@ export async function connectSqlite(
   return {
     engine: "sqlite",
     db,
+    prepare<Row>(_name: string, query: CompiledQuery<Row>) {
+      const statement = database.prepare<unknown[], Row>(query.sql);
+      // During another request's transaction it waits its turn, so that it never sees what is not committed.
+      return async (...parameters) =>
+        database.inTransaction ? (await db.executeQuery({ ...query, parameters })).rows : statement.all(parameters);
+    },
     copyTo: async (target) => void (await sql`vacuum into ${target}`.execute(db)),
     scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
   };

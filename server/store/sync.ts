@@ -1,13 +1,10 @@
 import { randomInt } from "node:crypto";
-import { supersedes, type RowVersion } from "@/domain/row-version";
+import { supersedes } from "@/domain/row-version";
 import type { SyncOp, SyncReply } from "@/domain/wire/sync";
-import { withinBudget } from "./batches";
+import { createOpWriter, keyOf, opsAt, opsBetween, storedVersions, type NumberedOp } from "./learner-rows";
 import type { Learner } from "./sessions";
 import { formatCursor, MARK_LIMIT, type HistoryHead, type SyncCursor } from "./sync-cursor";
-import type { LearnerRow, Queries } from "./tables";
-
-export const SYNC_PAGE_ROWS = 1000;
-const SYNC_PAGE_CHARACTERS = 1024 * 1024;
+import type { Connection, Queries } from "./tables";
 
 export type Download = Omit<SyncReply, "accepted" | "rejected">;
 
@@ -19,65 +16,20 @@ interface Upload {
   winners: SyncOp[];
 }
 
-const rowKey = (table: string, rowId: string) => `${table} ${rowId}`;
-const keyOf = (op: SyncOp) => rowKey(op.table, op.rowId);
-const versionOf = (row: LearnerRow): RowVersion => ({ id: row.op_id, op: row.op, createdAt: row.created_at });
-
-function opOf(row: LearnerRow): SyncOp {
-  const op = { id: row.op_id, table: row.table_name, rowId: row.row_id, op: row.op, createdAt: row.created_at };
-  return (row.body === null ? op : { ...op, row: JSON.parse(row.body) as unknown }) as SyncOp;
-}
-
-function rowOf(op: SyncOp, learner: number, sequence: number): LearnerRow {
-  return {
-    learner,
-    sequence,
-    table_name: op.table,
-    row_id: op.rowId,
-    op_id: op.id,
-    op: op.op,
-    created_at: op.createdAt,
-    body: op.op === "upsert" ? JSON.stringify(op.row) : null,
-  };
-}
-
 function bestForEachRow(ops: readonly SyncOp[]): SyncOp[] {
   const best = new Map<string, SyncOp>();
   for (const op of ops) if (supersedes(op.table, op, best.get(keyOf(op)))) best.set(keyOf(op), op);
   return [...best.values()];
 }
 
-async function storedRows(tx: Queries, learner: number, ops: SyncOp[]): Promise<Map<string, LearnerRow>> {
-  const rowIds = ops.map(({ rowId }) => rowId);
-  const rows = await tx
-    .selectFrom("learner_rows")
-    .selectAll()
-    .where("learner", "=", learner)
-    .where("row_id", "in", rowIds)
-    .execute();
-  return new Map(rows.map((row) => [rowKey(row.table_name, row.row_id), row]));
-}
-
-async function writeRows(tx: Queries, rows: LearnerRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  await tx
-    .insertInto("learner_rows")
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(["learner", "row_id", "table_name"]).doUpdateSet((column) => ({
-        sequence: column.ref("excluded.sequence"),
-        op_id: column.ref("excluded.op_id"),
-        op: column.ref("excluded.op"),
-        created_at: column.ref("excluded.created_at"),
-        body: column.ref("excluded.body"),
-      })),
-    )
-    .execute();
-}
-
 /** Each learner's rows, one version of each, in the order in which they were last written. */
 export class SyncStore {
-  constructor(private readonly db: Queries) {}
+  private readonly writeOps = createOpWriter();
+
+  constructor(
+    private readonly db: Queries,
+    private readonly engine: Connection["engine"],
+  ) {}
 
   /** Stores ops and gives what follows the cursor. Gives nothing if the account has been erased meanwhile. */
   async exchange(learner: Learner, ops: readonly SyncOp[], cursor: SyncCursor): Promise<Download | undefined> {
@@ -87,12 +39,13 @@ export class SyncStore {
     if (upload === undefined) return undefined;
 
     const { head, startedAt, winners } = upload;
-    const page =
-      position === startedAt ? { rows: [], end: head.sequence } : await this.rowsAfter(learner.key, position, head);
-    // The winner over a losing op may lie behind the cursor, so it is sent whatever the cursor says.
-    const changes = bestForEachRow([...page.rows.map(opOf), ...winners]);
+    const isUpToDate = position === startedAt;
+    const page = isUpToDate
+      ? { ops: [], end: head.sequence }
+      : await opsBetween(this.db, learner.key, position, head.sequence);
     return {
-      changes,
+      // The winner over a losing op may lie behind the cursor, so it is sent whatever the cursor says.
+      changes: isUpToDate ? winners : bestForEachRow([...page.ops, ...winners]),
       cursor: formatCursor({ position: page.end, head }),
       hasMore: page.end < head.sequence,
       progress: head.sequence === 0 ? 1 : page.end / head.sequence,
@@ -105,30 +58,43 @@ export class SyncStore {
     if (ops.length === 0) return { startedAt: learner.sequence, head: learner, winners: [] };
     const candidates = bestForEachRow(ops);
     return this.db.transaction().execute(async (tx) => {
-      const head = await tx
-        .updateTable("learners")
-        .set((value) => ({ sequence: value("sequence", "+", candidates.length), mark: randomInt(1, MARK_LIMIT) }))
-        .where("key", "=", learner.key)
-        .returning(["sequence", "mark"])
-        .executeTakeFirst();
+      const head = await this.extendHistory(tx, learner.key, candidates.length);
       if (head === undefined) return undefined;
 
       const startedAt = head.sequence - candidates.length;
-      const stored = await storedRows(tx, learner.key, candidates);
-      const written: LearnerRow[] = [];
-      const winners = candidates.map((op, index) => {
+      const stored = await storedVersions({ db: tx, engine: this.engine }, learner.key, candidates);
+      const won: NumberedOp[] = [];
+      const unbeaten: number[] = [];
+      for (const op of candidates) {
         const rival = stored.get(keyOf(op));
-        if (rival !== undefined && !supersedes(op.table, op, versionOf(rival))) return opOf(rival);
-        written.push(rowOf(op, learner.key, startedAt + index + 1));
-        return op;
-      });
-      await writeRows(tx, written);
-      await tx
-        .insertInto("history_marks")
-        .values({ learner: learner.key, ...head })
-        .execute();
-      return { startedAt, head, winners };
+        if (supersedes(op.table, op, rival)) won.push({ op, sequence: startedAt + won.length + 1 });
+        else unbeaten.push(rival!.sequence);
+      }
+      await this.writeOps(tx, learner.key, won);
+      return { startedAt, head, winners: [...(await opsAt(tx, learner.key, unbeaten)), ...won.map(({ op }) => op)] };
     });
+  }
+
+  /** Locks the learner, takes the next numbers, and leaves a mark. */
+  private async extendHistory(tx: Queries, key: number, count: number): Promise<HistoryHead | undefined> {
+    const advance = tx
+      .updateTable("learners")
+      .set((value) => ({ sequence: value("sequence", "+", count), mark: randomInt(1, MARK_LIMIT) }))
+      .where("key", "=", key)
+      .returning(["key as learner", "sequence", "mark"]);
+    if (this.engine === "postgres") {
+      // One statement, because each trip to the database counts.
+      return tx
+        .with("head", () => advance)
+        .insertInto("history_marks")
+        .columns(["learner", "sequence", "mark"])
+        .expression((from) => from.selectFrom("head").selectAll())
+        .returningAll()
+        .executeTakeFirst();
+    }
+    const head = await advance.executeTakeFirst();
+    if (head !== undefined) await tx.insertInto("history_marks").values(head).execute();
+    return head;
   }
 
   private async isInHistory(learner: Learner, { position, head }: SyncCursor): Promise<boolean> {
@@ -142,20 +108,5 @@ export class SyncStore {
       .where("sequence", "=", head.sequence)
       .executeTakeFirst();
     return known?.mark === head.mark;
-  }
-
-  /** A row that is rewritten meanwhile moves past `head`, and so comes with a later call. */
-  private async rowsAfter(learner: number, position: number, head: HistoryHead) {
-    const found = await this.db
-      .selectFrom("learner_rows")
-      .selectAll()
-      .where("learner", "=", learner)
-      .where("sequence", ">", position)
-      .where("sequence", "<=", head.sequence)
-      .orderBy("sequence")
-      .limit(SYNC_PAGE_ROWS + 1)
-      .execute();
-    const rows = withinBudget(found.slice(0, SYNC_PAGE_ROWS), SYNC_PAGE_CHARACTERS, ({ body }) => body?.length ?? 0);
-    return { rows, end: rows.length < found.length ? rows.at(-1)!.sequence : head.sequence };
   }
 }

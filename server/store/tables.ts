@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from "kysely";
+import type { CompiledQuery, Generated, Kysely } from "kysely";
 import type { SyncOp, SyncTable } from "@/domain/wire/sync";
 
 /** SQLite has no booleans, so both databases use numbers. */
@@ -25,6 +25,13 @@ export interface ContentRecord {
   body: string | null;
 }
 
+export interface FeedHead {
+  /** The newest record's. */
+  stamp: number;
+  /** The earliest day of any record that is held. */
+  next_release_day: string | null;
+}
+
 export interface LearnerRow {
   learner: number;
   sequence: number;
@@ -40,7 +47,7 @@ export interface LearnerRow {
 export interface Tables {
   schema_version: { version: number };
   secrets: { name: string; value: string };
-  feed_head: { stamp: number; next_release_day: string | null };
+  feed_head: FeedHead;
   content_records: ContentRecord;
   media: { name: string; size: number; bytes: Buffer };
   media_recipes: { digest: string; name: string };
@@ -65,6 +72,8 @@ export type Queries = Kysely<Tables>;
 export interface Connection {
   engine: "sqlite" | "postgres";
   db: Queries;
+  /** For a query that runs so often that building and planning it each time would show. */
+  prepare<Row>(name: string, query: CompiledQuery<Row>): (...parameters: unknown[]) => Promise<Row[]>;
   /** Writes a consistent copy to a new file, while others go on writing. */
   copyTo(file: string): Promise<void>;
   /** Clears deleted rows out of the files that still hold them, where the engine allows. */
