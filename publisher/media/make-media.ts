@@ -57,8 +57,8 @@ export async function makeMedia(
     onProgress?.(made, missing.length);
   }
 
-  const { openSpeechPool } = await import("../speech/speech-pool");
-  const pool = openSpeechPool(threads);
+  const { openSpeechPool, threadsFor } = await import("../speech/speech-pool");
+  const pool = openSpeechPool(threads ?? threadsFor(missing.length));
   const jobs = [
     ...batchesOf(missing, voiceModule).map(async ({ recipes, task }) => keep(recipes, await pool.run(task), "mp3")),
     ...missing.map(async ([recipe, request]) => {

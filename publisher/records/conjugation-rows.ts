@@ -1,12 +1,13 @@
 import type { Conjugation } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../dictionary/entry";
 import { conjugationTable } from "../hebrew/inflection";
+import { KAMATZ, KAMATZ_KATAN } from "../hebrew/letters";
 import { transliterateForm } from "../hebrew/sounds";
 import { spellForm } from "../hebrew/spelling";
 
 /** The kamatz katan has a mark of its own inside the pipeline, but is printed as any other kamatz. */
 export function asPrinted(nikud: string): string {
-  return nikud.replaceAll("\u05C7", "\u05B8").normalize("NFC");
+  return nikud.replaceAll(KAMATZ_KATAN, KAMATZ).normalize("NFC");
 }
 
 export function conjugationRows(entry: DictionaryEntry): (Conjugation & { translit: string })[] {

@@ -1,7 +1,7 @@
 import type { DictionaryEntry } from "../dictionary/entry";
 import type { AnalyzedWord, Candidate } from "../hebrew/analysis";
 import { PublishingError } from "../publishing-error";
-import { hasNikud } from "./readings";
+import { isPointed } from "./readings";
 import { synonymsOf } from "./sense-evidence";
 import type { Link } from "./settled-text";
 
@@ -37,7 +37,7 @@ export function chosenLink(
 ): Link {
   const ofEntry = word.candidates.filter((candidate) => candidate.entry === entry);
   const forms = reading === undefined ? ofEntry : formsSaid(reading, ofEntry);
-  const isSoundKnown = forms.length === 1 || hasNikud(word.surface);
+  const isSoundKnown = forms.length === 1 || isPointed(word.surface);
   const translit = reading ?? (isSoundKnown ? (forms[0]?.translit ?? word.translit) : undefined);
   if (translit === undefined) {
     throw new PublishingError(`Say how ${word.surface} is read: end this line with "| say" and its reading.`);

@@ -1,5 +1,5 @@
 import type { AnalyzedWord } from "../hebrew/analysis";
-import { hasNikud, proposedReadings } from "./readings";
+import { isPointed, proposedReadings } from "./readings";
 import { sensesOf, type SenseEvidence } from "./sense-evidence";
 
 const MAX_ENTRY_OPTIONS = 8;
@@ -7,7 +7,7 @@ const RANK = { formShown: 0, senseShown: 1, commonestSense: 2, otherSense: 3, no
 
 /** The choices for a word, as they are written after a box, the likeliest first. */
 export function optionsFor(word: AnalyzedWord, evidence: SenseEvidence): string[] {
-  const isVowelled = hasNikud(word.surface);
+  const isVowelled = isPointed(word.surface);
   const isSoundInDoubt = !isVowelled || word.candidates.some(({ translit }) => translit !== word.translit);
   const fitsNoEntry = isVowelled && word.candidates.every(({ translit }) => translit !== word.translit);
 

@@ -1,9 +1,11 @@
 import type { AnalyzedWord } from "../hebrew/analysis";
+import { parseLetters } from "../hebrew/letters";
+import { ACUTE } from "../hebrew/sounds/sound";
+import { hasNikud } from "../hebrew/words/units";
 import { PublishingError } from "../publishing-error";
 import { isSayable } from "../speech/phonemes";
 import { numberReadings } from "./number-reading";
 
-const ACUTE = "\u0301";
 /** A sign is no word, so the number beside it has to say it. */
 const UNIT_SIGNS: Partial<Record<string, string>> = {
   "%": "akhúz",
@@ -35,7 +37,9 @@ function withAcute(word: string): string {
 export function transliterateReading(reading: string, analyze: (text: string) => AnalyzedWord[]): string {
   if (/[א-ת]/.test(reading)) {
     const words = analyze(reading);
-    const unread = words.find(({ translit, sure, surface }) => translit === undefined || (!sure && !hasNikud(surface)));
+    const unread = words.find(
+      ({ translit, sure, surface }) => translit === undefined || (!sure && !isPointed(surface)),
+    );
     if (unread !== undefined) throw new PublishingError(`Give ${unread.surface} its nikud, so that it can be read.`);
     return words.map(({ translit }) => translit).join(" ");
   }
@@ -47,8 +51,8 @@ export function transliterateReading(reading: string, analyze: (text: string) =>
   );
 }
 
-export function hasNikud(word: string): boolean {
-  return /[\u05B0-\u05BC\u05C7]/.test(word);
+export function isPointed(word: string): boolean {
+  return hasNikud(parseLetters(word));
 }
 
 /** Readings to offer for a word that gets no entry. */

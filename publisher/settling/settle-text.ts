@@ -113,8 +113,9 @@ function settleSentence(
 }
 
 function uniqueBy<T>(values: readonly T[], keyOf: (value: T) => unknown): T[] {
-  const seen = new Set<unknown>();
-  return values.filter((value) => !seen.has(keyOf(value)) && seen.add(keyOf(value)));
+  const firsts = new Map<unknown, T>();
+  for (const value of values) if (!firsts.has(keyOf(value))) firsts.set(keyOf(value), value);
+  return [...firsts.values()];
 }
 
 /** Links every word that is sure or that the publisher has ticked, and asks about the rest. */

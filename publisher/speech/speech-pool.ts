@@ -5,10 +5,16 @@ import type { SpeechTask } from "./speech-worker";
 
 /** Each thread holds its own copy of the voice, of about 100 MB. */
 const MAX_THREADS = 4;
+/** Starting a thread costs about as much as speaking this many clips. */
+const CLIPS_WORTH_A_THREAD = 150;
 
 export type SpeechPool = Piscina<SpeechTask, Uint8Array[]>;
 
-export function openSpeechPool(maxThreads = Math.min(availableParallelism(), MAX_THREADS)): SpeechPool {
+export function threadsFor(clips: number): number {
+  return Math.min(Math.ceil(clips / CLIPS_WORTH_A_THREAD), availableParallelism(), MAX_THREADS);
+}
+
+export function openSpeechPool(maxThreads: number): SpeechPool {
   // In a checkout this file and the worker are TypeScript; in a build both are bundled side by side.
   const extension = extname(__filename);
   return new Piscina({
