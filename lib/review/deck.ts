@@ -54,6 +54,6 @@ export async function dealDeck(learner: DeckSource): Promise<Deck> {
   const missing = await missingEntryIds(content, dueIds);
   return {
     cards: await withEntries(learner, await readDueCards(db, dailyLimit, missing)),
-    notDownloaded: due.filter(({ lexemeId }) => missing.includes(lexemeId)).length,
+    notDownloaded: missing.length,
   };
 }
