@@ -13,7 +13,13 @@ function isPageNavigation({ method, url, headers }: FastifyRequest): boolean {
 
 /** The web build. Its router runs in the page, so any page's address gets index.html. */
 export async function webRoutes(app: FastifyInstance, root: string): Promise<void> {
-  await app.register(fastifyStatic, { root, cacheControl: false, dotfiles: "ignore", schemaHide: true });
+  await app.register(fastifyStatic, {
+    root,
+    cacheControl: false,
+    acceptRanges: false,
+    dotfiles: "ignore",
+    schemaHide: true,
+  });
   app.addHook("onSend", (request, reply, _payload, done) => {
     reply.headers(PAGE_HEADERS);
     if (reply.statusCode < 400) {
