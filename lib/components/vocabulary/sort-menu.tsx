@@ -30,7 +30,7 @@ export function SortMenu({ order, onChange }: { order: WordOrder; onChange: (ord
             <Menu.RadioGroup value={order} onValueChange={(chosen) => onChange(chosen as WordOrder)}>
               {WORD_ORDERS.map((choice) => (
                 <Menu.RadioItem key={choice} value={choice} asChild>
-                  <Touchable role="menuitem" style={styles.choice}>
+                  <Touchable style={styles.choice}>
                     <EnglishText>{t(`vocabulary.orders.${choice}`)}</EnglishText>
                     {choice === order && <Icon name="chosen" size={20} color={colors.primaryText} />}
                   </Touchable>

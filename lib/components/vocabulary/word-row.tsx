@@ -42,6 +42,8 @@ export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: Wo
   const styles = useStyles();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
+  // A browser ends a mouse drag with a click, which must not open the word.
+  const dragged = useRef(false);
   const headword = headwordOf(
     word,
     usePreferences((preferences) => preferences.nikudOn),
@@ -59,11 +61,13 @@ export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: Wo
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableWillOpen={onSwiped}
+      onSwipeableClose={() => (dragged.current = false)}
       containerStyle={styles.divided}
       childrenContainerStyle={styles.row}
     >
-      <Touchable testID="saved-word" style={styles.word} onPress={() => onOpen(word)}>
+      <Touchable testID="saved-word" style={styles.word} onPress={() => dragged.current || onOpen(word)}>
         {headword !== undefined && <HebrewText style={styles.headword}>{headword}</HebrewText>}
         <View style={styles.english}>
           <EnglishText numberOfLines={2} color={entry === undefined ? "quietText" : "text"}>
