@@ -34,6 +34,9 @@ const isDefinite = (reading: Reading) =>
 const isObjectMarker = (reading: Reading) =>
   plainOf(reading) === "את" && posOf(reading) !== "pronoun" && posOf(reading) !== "noun" && !grammarOf(reading).suffix;
 
+/** The אוֹתוֹ that means "the same", and not "him". */
+const isSame = (reading: Reading) => posOf(reading) === "pronoun" && /^אות[והםן]$/.test(plainOf(reading));
+
 /** Whether a conjunction or preposition is attached, which starts a new phrase. */
 const opensPhrase = ({ prefixes }: Reading) =>
   prefixes.and || prefixes.clause !== undefined || prefixes.preposition !== undefined;
@@ -83,7 +86,7 @@ function afterNoun(noun: Reading, next: Reading): number {
 
 function afterVerb(verb: Reading, next: Reading): number {
   const grammar = grammarOf(next);
-  if (isObjectMarker(next))
+  if (isObjectMarker(next) || (plainOf(next) === "את" && grammar.suffix))
     return ["nifal", "pual", "hufal", "hitpael"].includes(verb.shape.entry.binyan ?? "") ? 1 : -1.3;
   if (plainOf(next) === "של") return 3;
   if (next.prefixes.and || next.prefixes.clause !== undefined) return 0;
@@ -141,6 +144,7 @@ export function contextCost(word: Neighbour, next: Neighbour): number {
     posOf(word) === "preposition" ||
     grammar.construct === true ||
     (["כל", "כול"].includes(plainOf(word)) && !word.prefixes.article);
+  if (isSame(word)) return wantsNounPhrase(next);
   if (governs && !grammar.suffix) {
     const opensClause = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.clause === "ש";
     const takesLamed = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.preposition === "ל";

@@ -36,7 +36,6 @@ export interface Typed {
   hasPrefix: boolean;
 }
 
-const UNUSUAL_SPELLING = 3;
 const SAME_SOUND = [
   [PATAH, KAMATZ, HATAF_PATAH],
   [SEGOL, TSERE, HATAF_SEGOL],
@@ -64,14 +63,15 @@ function dageshCost(typed: boolean, unit: Unit, at: number, isPointed: boolean):
   return "גדת".includes(unit.char) ? 4 : SLIP;
 }
 
-/** What it costs that a unit without nikud is spelled with more or fewer vowel letters than the standard has. */
-function spellingCost(letters: string, standard: string, unit: Unit, shape: Shape): number {
-  const [isLast, isStressed] = [unit === shape.units.at(-1), unit === shape.units[shape.stress]];
-  if (letters.length < pointedLetters(unit).length) return isLast ? Infinity : 12;
+/** What it costs that a unit is spelled with more or fewer vowel letters than the standard has. */
+function spellingCost(letters: string, standard: string, unit: Unit, shape: Shape, hasVowel: boolean): number {
+  const isLast = unit === shape.units.at(-1);
   if (letters.length > standard.length) {
-    const isRarelySpelled = unit.vowel === SEGOL || (unit.vowel === TSERE && isStressed);
+    const isRarelySpelled = unit.vowel === SEGOL || unit === shape.units[shape.stress];
     return isRarelySpelled ? 8 : unit.vowel === HIRIK ? 4 : 3;
   }
+  if (hasVowel) return 2;
+  if (letters.length < pointedLetters(unit).length) return 12;
   if (unit.vowel === HOLAM || unit.vowel === KUBUTZ) return 6;
   if (unit.vowel === HIRIK) return 4;
   return "וי".includes(unit.char) && !isLast ? 3 : 1.5;
@@ -116,14 +116,14 @@ export function fitCost(typed: Typed, shape: Shape): number {
       const vowel = typedVowel(consonant, tail);
       if (vowel === undefined) continue;
       const written = unit.char + (unit.geresh ? GERESH : "") + ending;
-      const isVavAfterPrefix = at === 0 && unit.char === "ו";
-      let cost = dotCost + dageshCost(consonant.dagesh, unit, at, vowel !== "" && typed.fullyPointed);
-      if (vowel !== "")
-        cost += vowelCost(vowel, unit, isO) + (written === standard || ending === unit.mater ? 0 : UNUSUAL_SPELLING);
-      else cost += missingVowelCost(unit, at === shape.units.length - 1, typed);
-      if (vowel === "" && written !== standard && !isVavAfterPrefix && !(typed.fullyPointed && ending === unit.mater)) {
-        cost += spellingCost(written, standard, unit, shape);
-      }
+      const isPointedSpelling = ending === unit.mater && (vowel !== "" || typed.fullyPointed);
+      // A first vav is doubled or not according to the prefix before it.
+      const isSpelledRight = written === standard || isPointedSpelling || (at === 0 && unit.char === "ו");
+      const cost =
+        dotCost +
+        dageshCost(consonant.dagesh, unit, at, vowel !== "" && typed.fullyPointed) +
+        (vowel === "" ? missingVowelCost(unit, at === shape.units.length - 1, typed) : vowelCost(vowel, unit, isO)) +
+        (isSpelledRight ? 0 : spellingCost(written, standard, unit, shape, vowel !== ""));
       best = Math.min(best, cost + costFrom(at + 1, end));
     }
     return best;

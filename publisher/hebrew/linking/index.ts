@@ -5,7 +5,8 @@ import { transliterate } from "../sounds";
 import { fullSpelling } from "../spelling";
 import { tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
 import { rankCandidates } from "./candidates";
-import { createExpressionFinder, type Slot } from "./expressions";
+import type { Slot } from "./expression-parts";
+import { createExpressionFinder } from "./expressions";
 import { weighInContext, type Option } from "./lattice";
 import { createLexicon } from "./lexicon";
 import { findPrefixEntries, readLonePrefix } from "./lone-prefix";
@@ -112,7 +113,9 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     const probabilities = weighInContext(columns);
     return clause.map((slot, at) => {
       const { word, typed } = slot;
-      const prefix = mayBeLonePrefix(slot, words[at + 1]) && readLonePrefix(word.surface, typed, prefixEntries);
+      const prefix = mayBeLonePrefix(slot, words[at + 1])
+        ? readLonePrefix(word.surface, typed, prefixEntries)
+        : undefined;
       return prefix ? { ...word, ...prefix } : settle(slot, columns[at] ?? [], probabilities[at] ?? []);
     });
   }

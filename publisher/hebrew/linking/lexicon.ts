@@ -3,6 +3,7 @@ import type { InflectedForm } from "../inflected-form";
 import { inflect } from "../inflection";
 import { medialForm, parseLetters } from "../letters";
 import { isLemma } from "../sounds/pronounce";
+import { spellForm } from "../spelling";
 import { WORD_BREAK } from "../words/tokenize";
 import { hasNikud } from "../words/units";
 import { shapeOf, type Shape } from "./shape";
@@ -43,7 +44,7 @@ const consonantsOf = (word: string): string => word.replace(/[וי\p{M}]/gu, "")
 function listedForms(entry: DictionaryEntry): string[] {
   const { lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive } = entry;
   const forms = [lemma, plural, feminine, construct, pluralConstruct, my, present, future, infinitive];
-  return [...forms, ...entry.exceptions.values(), ...entry.variants].filter((form) => form !== undefined);
+  return [...forms, ...entry.exceptions.values(), ...entry.variants].flatMap((form) => form?.split(",") ?? []);
 }
 
 export function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
@@ -77,14 +78,16 @@ export function createLexicon(entries: readonly DictionaryEntry[]): Lexicon {
 
   function addForms(entry: DictionaryEntry): void {
     inflected.add(entry);
-    const all = inflect(entry);
-    const spellings = entry.variants.filter((variant) => !hasNikud(parseLetters(variant)));
-    for (const form of all) append(forms, keyOf(form.nikud), { entry, form });
-    const form = all.find((candidate) => isLemma(entry, candidate));
-    if (!form) return;
-    for (const spelledAs of [entry.plain, ...spellings]) {
-      const isFoundByLemma = spelledAs === entry.plain && consonantsOf(spelledAs) === consonantsOf(entry.lemma);
-      if (!isFoundByLemma) append(forms, keyOf(spelledAs), { entry, form, spelledAs });
+    // The full spelling of a loan word may add an א, as יאכטה does.
+    const addsConsonants = consonantsOf(entry.plain) !== consonantsOf(entry.lemma);
+    const variants = entry.variants.filter((variant) => !hasNikud(parseLetters(variant)));
+    for (const form of inflect(entry)) {
+      append(forms, keyOf(form.nikud), { entry, form });
+      const spellings = [
+        ...(addsConsonants ? [spellForm(entry, form)] : []),
+        ...(isLemma(entry, form) ? variants : []),
+      ];
+      for (const spelledAs of spellings) append(forms, keyOf(spelledAs), { entry, form, spelledAs });
     }
   }
 

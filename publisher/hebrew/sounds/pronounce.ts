@@ -1,7 +1,7 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { KAMATZ, KAMATZ_KATAN, SHVA, medialForm } from "../letters";
-import { parseUnits, type Unit } from "../words/units";
+import { isShuruk, parseUnits, type Unit } from "../words/units";
 import { alignSounds } from "./entry-sounds";
 import { markKamatzKatan } from "./kamatz-katan";
 import { soundsByRule, stressIndex } from "./rules";
@@ -18,7 +18,8 @@ export function pronounceByRule(units: readonly Unit[], vowelsAfterStress?: numb
   const stress = stressIndex(units, vowelsAfterStress ?? guessVowelsAfterStress(units));
   const isForeign = looksForeign(units);
   const sounds = soundsByRule(markKamatzKatan(units, stress, isForeign), isForeign);
-  if (opensWithIn(units)) sounds[0] = { consonant: sounds[0]?.consonant ?? "", vowel: "e" };
+  const start = units[0] && isShuruk(units[0]) ? 1 : 0;
+  if (opensWithIn(units.slice(start))) sounds[start] = { consonant: sounds[start]?.consonant ?? "", vowel: "e" };
   return { sounds, stress };
 }
 
