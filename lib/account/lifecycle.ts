@@ -8,6 +8,7 @@ import { learnerFile } from "@/lib/db/learner/schema";
 import { readQueueStatus } from "@/lib/db/learner/sync-queue";
 import { deleteDatabaseFile, openDriver } from "@/lib/db/sqlite-driver";
 import { clearTracesOfUse } from "@/lib/media/cache-keeper";
+import { discardSharedFiles } from "@/lib/export/share-file";
 import { MediaCache } from "@/lib/media/media-cache";
 import { mediaFiles } from "@/lib/media/media-files";
 import { claimStorage } from "@/lib/platform/storage-claim";
@@ -93,6 +94,7 @@ async function leave(learner: Learner, { erase, lastEnd }: { erase: boolean; las
     // The session goes last: if the app dies before then, the next launch learns of a deletion again.
     if (erase) await deleteDatabaseFile(learnerFile(learner.db.userId));
     if (lastEnd === "accountDeleted") await clearTracesOfUse(learner, new Date());
+    discardSharedFiles();
   })().finally(forgetSession);
   leaving = left.catch(recordProblem);
   await left;

@@ -46,11 +46,13 @@ export async function readProgress({ db, content }: WordStores, today: string): 
   const { states, days, kinds, unknownKindIds } = tallies;
 
   const itemsRead = { article: 0, song: 0, ...kinds };
-  const lookedUp = await content.all<Pick<ContentItem, "kind"> & { count: number }>(
-    "SELECT kind, count(*) AS count FROM items WHERE id IN (SELECT value FROM json_each(?)) GROUP BY kind",
-    [JSON.stringify(unknownKindIds)],
-  );
-  for (const { kind, count } of lookedUp) itemsRead[kind] += count;
+  if (unknownKindIds.length > 0) {
+    const lookedUp = await content.all<Pick<ContentItem, "kind"> & { count: number }>(
+      "SELECT kind, count(*) AS count FROM items WHERE id IN (SELECT value FROM json_each(?)) GROUP BY kind",
+      [JSON.stringify(unknownKindIds)],
+    );
+    for (const { kind, count } of lookedUp) itemsRead[kind] += count;
+  }
 
   const wordsByState = { new: 0, learning: 0, review: 0, mastered: 0, ...states };
   return {

@@ -69,6 +69,8 @@ export async function readWordPage(
      )`,
     [after?.[field] ?? start, after?.id ?? "", state ?? null, await matchingLexemeIds(content, search), count],
   );
+  // An empty list need not wait for the content database, which is busy with the first download.
+  if (words.length === 0) return [];
   const entries = await readEntries(
     content,
     words.map((word) => word.lexemeId),

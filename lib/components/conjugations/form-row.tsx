@@ -93,8 +93,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   text: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: 12, paddingBottom: 4 },
-  subject: { flexShrink: 1, alignItems: "flex-start", gap: 3 },
+  subject: { flexGrow: 1, flexBasis: "40%", alignItems: "flex-start", gap: 3 },
   pronouns: { textAlign: "left" },
-  form: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end" },
+  form: { flexShrink: 1, marginLeft: "auto", alignItems: "flex-end" },
   speaker: { width: TOUCH_TARGET, alignItems: "center" },
 }));

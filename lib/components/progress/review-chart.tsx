@@ -11,11 +11,12 @@ const STUB_HEIGHT = 2;
 const LOWEST_BAR = 5;
 const BAR_SHARE = 0.7;
 
+const dates = new Intl.DateTimeFormat("en-US", { month: "short", day: "numeric", timeZone: "UTC" });
+const dateOf = (day: ReviewDay | undefined) => (day === undefined ? "" : dates.format(new Date(day.day)));
+
 export function ReviewChart({ days }: { days: ReviewDay[] }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const colors = useColors();
-  const dates = new Intl.DateTimeFormat(i18n.language, { month: "short", day: "numeric", timeZone: "UTC" });
-  const dateOf = (day: ReviewDay | undefined) => (day === undefined ? "" : dates.format(new Date(day.day)));
   const total = days.reduce((sum, { reviews }) => sum + reviews, 0);
   const most = Math.max(...days.map(({ reviews }) => reviews));
   const slot = 100 / days.length;

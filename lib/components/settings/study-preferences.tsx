@@ -3,12 +3,15 @@ import { Switch, View } from "react-native";
 import { AUDIO_RATES } from "@/domain/wire/learner";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { changePreferences, usePreferences } from "@/lib/stores/preferences";
-import { CORNER, themedStyles, useColors } from "@/lib/theme";
+import { CORNER, PALETTES, themedStyles, useColors } from "@/lib/theme";
 import { Chip } from "../ui/chip";
 import { Section } from "../ui/section";
 import { EnglishText } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { DailyLimitField } from "./daily-limit-field";
+
+/** Pale in both palettes. A browser takes the colour for "on" from a prop of its own. */
+const THUMB = { thumbColor: PALETTES.light.primaryTint, activeThumbColor: PALETTES.light.primaryTint };
 
 export function StudyPreferences() {
   const { t } = useTranslation();
@@ -32,8 +35,7 @@ export function StudyPreferences() {
           value={nikudOn}
           onValueChange={setNikud}
           trackColor={{ false: colors.quietText, true: colors.primary }}
-          thumbColor={colors.primaryTint}
-          {...{ activeThumbColor: colors.primaryTint }}
+          {...THUMB}
         />
       </View>
       <View style={styles.fields}>

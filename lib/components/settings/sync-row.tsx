@@ -4,11 +4,12 @@ import { readQueueStatus } from "@/lib/db/learner/sync-queue";
 import { explain } from "@/lib/explain";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { useStored } from "@/lib/hooks/use-stored";
+import { momentText } from "@/lib/review/time-text";
 import { useSyncStatus } from "@/lib/stores/sync-status";
 import { ActionRow } from "./action-row";
 
 export function SyncRow() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { sync } = useLearner();
   const syncing = useSyncStatus((status) => status.syncing);
   const failure = useSyncStatus((status) => status.failure);
@@ -23,12 +24,9 @@ export function SyncRow() {
   const problems = [];
   if (queue !== undefined) {
     const { waiting, setAside, lastSyncAt } = queue;
-    const times = new Intl.DateTimeFormat(i18n.language, { dateStyle: "medium", timeStyle: "short" });
     lines.push(
       waiting === 0 ? t("settings.nothingWaiting") : t("settings.waiting", { count: waiting }),
-      lastSyncAt === undefined
-        ? t("settings.neverSynced")
-        : t("settings.lastSynced", { time: times.format(new Date(lastSyncAt)) }),
+      lastSyncAt === undefined ? t("settings.neverSynced") : t("settings.lastSynced", { time: momentText(lastSyncAt) }),
     );
     if (setAside > 0) problems.push(t("settings.setAside", { count: setAside }));
   }

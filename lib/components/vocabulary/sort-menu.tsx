@@ -12,13 +12,13 @@ export function SortMenu({ order, onChange }: { order: WordOrder; onChange: (ord
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Menu.Root>
+    <Menu.Root style={styles.root}>
       <Menu.Trigger asChild>
         <Touchable
           aria-label={t("vocabulary.sortBy", { order: t(`vocabulary.orders.${order}`) })}
           style={styles.trigger}
         >
-          <EnglishText variant="detail" maxFontSizeMultiplier={1.3}>
+          <EnglishText variant="detail" numberOfLines={1} style={styles.label}>
             {t(`vocabulary.orders.${order}`)}
           </EnglishText>
           <Icon name="choices" size={22} />
@@ -45,6 +45,8 @@ export function SortMenu({ order, onChange }: { order: WordOrder; onChange: (ord
 }
 
 const useStyles = themedStyles((colors) => ({
+  root: { maxWidth: "40%" },
+  label: { flexShrink: 1 },
   trigger: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,

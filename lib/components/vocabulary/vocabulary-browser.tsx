@@ -2,6 +2,7 @@ import { t as translate } from "i18next";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import type { Learner } from "@/lib/account/learner";
 import { useAudioWhileFocused } from "@/lib/audio/use-audio-while-focused";
 import { readEntries } from "@/lib/db/content/entries";
@@ -23,6 +24,7 @@ import { WordList } from "./word-list";
 import { headwordOf } from "./word-row";
 
 const UNFILTERED = { search: "", state: undefined };
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function downloadEntry(learner: Learner, lexemeId: string): Promise<Entry | undefined> {
   await downloadMissingEntries(learner, [lexemeId]);
@@ -98,7 +100,10 @@ export function VocabularyBrowser() {
         {body()}
         {words !== undefined && !hasNoWords && <FilterDock filter={filter} onChange={changeFilter} />}
       </KeyboardAvoidingView>
-      <WordSheet entry={opened} onClose={closeSheet} />
+      {/* The tab bar below already keeps clear of the home bar. */}
+      <SafeAreaInsetsContext value={NO_INSETS}>
+        <WordSheet entry={opened} onClose={closeSheet} />
+      </SafeAreaInsetsContext>
       {doomed !== undefined && (
         <DeleteWordDialog word={doomed} onDeleted={closeSheet} onClose={() => setDoomed(undefined)} />
       )}
