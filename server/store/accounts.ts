@@ -9,7 +9,7 @@ export interface Account {
   passwordHash: string;
 }
 
-/** Every change to a learner starts by writing their row, so that changes from all processes take turns. */
+/** Writes the learner's row, so that changes to one account from all processes take turns. */
 export function lockLearner(tx: Queries, key: number) {
   return tx
     .updateTable("learners")

@@ -80,7 +80,7 @@ function storeOn(connection: Connection): Store {
     accounts: new AccountStore(connection),
     passwordAttempts: new PasswordAttemptStore(db),
     sessions: new SessionStore(connection),
-    sync: new SyncStore(db, connection.engine),
+    sync: new SyncStore(connection),
     signingSecret: () => signingSecret(db),
     backUp: (file) => backUp(connection, file),
     ping: async () => void (await sql`select 1`.execute(db)),

@@ -1,4 +1,4 @@
-import { CompiledQuery, sql } from "kysely";
+import { sql } from "kysely";
 import type { RowVersion } from "@/domain/row-version";
 import type { SyncOp } from "@/domain/wire/sync";
 import { withinBudget } from "./batches";
@@ -9,10 +9,6 @@ const PAGE_CHARACTERS = 1024 * 1024;
 
 type RowName = Pick<SyncOp, "table" | "rowId">;
 export type StoredVersion = RowVersion & { sequence: number };
-export interface NumberedOp {
-  op: SyncOp;
-  sequence: number;
-}
 
 export const keyOf = ({ table, rowId }: RowName) => `${table} ${rowId}`;
 
@@ -21,7 +17,7 @@ function opOf(row: LearnerRow): SyncOp {
   return (row.body === null ? op : { ...op, row: JSON.parse(row.body) as unknown }) as SyncOp;
 }
 
-function rowOf(learner: number, { op, sequence }: NumberedOp): LearnerRow {
+export function rowOf(op: SyncOp, learner: number, sequence: number): LearnerRow {
   return {
     learner,
     sequence,
@@ -37,11 +33,7 @@ function rowOf(learner: number, { op, sequence }: NumberedOp): LearnerRow {
 const rowsOf = (db: Queries, learner: number) => db.selectFrom("learner_rows").where("learner", "=", learner);
 
 /** By `keyOf`. */
-export async function storedVersions(
-  { db, engine }: Pick<Connection, "db" | "engine">,
-  learner: number,
-  names: RowName[],
-) {
+export async function storedVersions({ db, engine }: Connection, learner: number, names: RowName[]) {
   // Left to itself, SQLite reads the learner's whole history instead.
   const byRow = sql<LearnerRow>`(select * from learner_rows ${sql.raw(engine === "sqlite" ? "indexed by learner_rows_row" : "")})`;
   const rows = await db
@@ -73,34 +65,4 @@ export async function opsBetween(db: Queries, learner: number, start: number, la
     .execute();
   const rows = withinBudget(found.slice(0, PAGE_ROWS), PAGE_CHARACTERS, ({ body }) => body?.length ?? 0);
   return { ops: rows.map(opOf), end: rows.length < found.length ? rows.at(-1)!.sequence : last };
-}
-
-function upsertText(db: Queries, rows: LearnerRow[]): string {
-  return db
-    .insertInto("learner_rows")
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(["learner", "row_id", "table_name"]).doUpdateSet((column) => ({
-        sequence: column.ref("excluded.sequence"),
-        op_id: column.ref("excluded.op_id"),
-        op: column.ref("excluded.op"),
-        created_at: column.ref("excluded.created_at"),
-        body: column.ref("excluded.body"),
-      })),
-    )
-    .compile().sql;
-}
-
-/** Building the statement is a tenth of a sync, and its text depends only on the number of rows, so it is kept. */
-export function createOpWriter() {
-  const texts = new Map<number, string>();
-  return async (db: Queries, learner: number, ops: NumberedOp[]): Promise<void> => {
-    if (ops.length === 0) return;
-    const rows = ops.map((op) => rowOf(learner, op));
-    const text = texts.get(rows.length) ?? upsertText(db, rows);
-    texts.set(rows.length, text);
-    const parameters: unknown[] = [];
-    for (const row of rows) parameters.push(...(Object.values(row) as unknown[]));
-    await db.executeQuery(CompiledQuery.raw(text, parameters));
-  };
 }

@@ -1,7 +1,8 @@
 import { randomInt } from "node:crypto";
 import { supersedes } from "@/domain/row-version";
 import type { SyncOp, SyncReply } from "@/domain/wire/sync";
-import { createOpWriter, keyOf, opsAt, opsBetween, storedVersions, type NumberedOp } from "./learner-rows";
+import { createHistoryWriter, type HistoryWriter } from "./history-writer";
+import { keyOf, opsAt, opsBetween, rowOf, storedVersions } from "./learner-rows";
 import type { Learner } from "./sessions";
 import { formatCursor, MARK_LIMIT, type HistoryHead, type SyncCursor } from "./sync-cursor";
 import type { Connection, Queries } from "./tables";
@@ -24,12 +25,13 @@ function bestForEachRow(ops: readonly SyncOp[]): SyncOp[] {
 
 /** Each learner's rows, one version of each, in the order in which they were last written. */
 export class SyncStore {
-  private readonly writeOps = createOpWriter();
+  private readonly db: Queries;
+  private readonly writeHistory: HistoryWriter;
 
-  constructor(
-    private readonly db: Queries,
-    private readonly engine: Connection["engine"],
-  ) {}
+  constructor(private readonly connection: Connection) {
+    this.db = connection.db;
+    this.writeHistory = createHistoryWriter(connection);
+  }
 
   /** Stores ops and gives what follows the cursor. Gives nothing if the account has been erased meanwhile. */
   async exchange(learner: Learner, ops: readonly SyncOp[], cursor: SyncCursor): Promise<Download | undefined> {
@@ -53,48 +55,34 @@ export class SyncStore {
     };
   }
 
-  /** Numbers are taken under the learner's lock, so they are committed in order and no cursor can skip one. */
+  /** Gives nothing if the account has been erased meanwhile. */
   async upload(learner: Learner, ops: readonly SyncOp[]): Promise<Upload | undefined> {
     if (ops.length === 0) return { startedAt: learner.sequence, head: learner, winners: [] };
-    const candidates = bestForEachRow(ops);
-    return this.db.transaction().execute(async (tx) => {
-      const head = await this.extendHistory(tx, learner.key, candidates.length);
-      if (head === undefined) return undefined;
-
-      const startedAt = head.sequence - candidates.length;
-      const stored = await storedVersions({ db: tx, engine: this.engine }, learner.key, candidates);
-      const won: NumberedOp[] = [];
-      const unbeaten: number[] = [];
-      for (const op of candidates) {
-        const rival = stored.get(keyOf(op));
-        if (supersedes(op.table, op, rival)) won.push({ op, sequence: startedAt + won.length + 1 });
-        else unbeaten.push(rival!.sequence);
-      }
-      await this.writeOps(tx, learner.key, won);
-      return { startedAt, head, winners: [...(await opsAt(tx, learner.key, unbeaten)), ...won.map(({ op }) => op)] };
-    });
+    const upload = await this.mergeAt(learner.key, learner.sequence, bestForEachRow(ops));
+    if (upload !== undefined) return upload;
+    // Another device wrote first, so the ops are judged again against what it left.
+    const head = await this.db
+      .selectFrom("learners")
+      .select(["sequence", "mark"])
+      .where("key", "=", learner.key)
+      .executeTakeFirst();
+    return head && this.upload({ ...learner, ...head }, ops);
   }
 
-  /** Locks the learner, takes the next numbers, and leaves a mark. */
-  private async extendHistory(tx: Queries, key: number, count: number): Promise<HistoryHead | undefined> {
-    const advance = tx
-      .updateTable("learners")
-      .set((value) => ({ sequence: value("sequence", "+", count), mark: randomInt(1, MARK_LIMIT) }))
-      .where("key", "=", key)
-      .returning(["key as learner", "sequence", "mark"]);
-    if (this.engine === "postgres") {
-      // One statement, because each trip to the database counts.
-      return tx
-        .with("head", () => advance)
-        .insertInto("history_marks")
-        .columns(["learner", "sequence", "mark"])
-        .expression((from) => from.selectFrom("head").selectAll())
-        .returningAll()
-        .executeTakeFirst();
+  /** Gives nothing, and stores nothing, unless the history still ends at `startedAt`. */
+  private async mergeAt(learner: number, startedAt: number, candidates: SyncOp[]): Promise<Upload | undefined> {
+    const stored = await storedVersions(this.connection, learner, candidates);
+    const won: SyncOp[] = [];
+    const unbeaten: number[] = [];
+    for (const op of candidates) {
+      const rival = stored.get(keyOf(op));
+      if (supersedes(op.table, op, rival)) won.push(op);
+      else unbeaten.push(rival!.sequence);
     }
-    const head = await advance.executeTakeFirst();
-    if (head !== undefined) await tx.insertInto("history_marks").values(head).execute();
-    return head;
+    const winners = [...(await opsAt(this.db, learner, unbeaten)), ...won];
+    const head = { sequence: startedAt + candidates.length, mark: randomInt(1, MARK_LIMIT) };
+    const rows = won.map((op, index) => rowOf(op, learner, startedAt + index + 1));
+    return (await this.writeHistory(learner, startedAt, head, rows)) ? { startedAt, head, winners } : undefined;
   }
 
   private async isInHistory(learner: Learner, { position, head }: SyncCursor): Promise<boolean> {
