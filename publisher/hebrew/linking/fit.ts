@@ -68,13 +68,13 @@ function spellingCost(letters: string, standard: string, unit: Unit, shape: Shap
   const isLast = unit === shape.units.at(-1);
   if (letters.length > standard.length) {
     const isRarelySpelled = unit.vowel === SEGOL || unit === shape.units[shape.stress];
-    return isRarelySpelled ? 8 : unit.vowel === HIRIK ? 4 : 3;
+    return isRarelySpelled ? 8 : unit.vowel === HIRIK ? 5.5 : 3;
   }
   if (hasVowel) return 2;
-  if (letters.length < pointedLetters(unit).length) return 12;
+  if (letters.length < pointedLetters(unit).length) return Infinity;
   if (unit.vowel === HOLAM || unit.vowel === KUBUTZ) return 6;
   if (unit.vowel === HIRIK) return 4;
-  return "וי".includes(unit.char) && !isLast ? 3 : 1.5;
+  return isLast || unit.vowel === TSERE ? 1.5 : 3;
 }
 
 /** The letters that may follow a unit's consonant. */

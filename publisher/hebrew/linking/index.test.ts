@@ -104,6 +104,7 @@ describe("sure", () => {
 describe("prefixes", () => {
   test.each([
     ["וּבַבַּיִת", "house", "uvabáyit", "ובבית", ["and", "in the"]],
+    ["שֶׁתְּסַפֵּר", "tell", "shetesapér", "שתספר", ["that"]],
     ["הַבַּיִת", "house", "habáyit", "הבית", ["the"]],
     ["בְּבַיִת", "house", "beváyit", "בבית", ["in"]],
     ["וּכְשֶׁהָלְכוּ", "walk", "ukhshehalkhú", "וכשהלכו", ["and", "when"]],

@@ -8,6 +8,10 @@ import { soundsByRule, stressIndex } from "./rules";
 import type { Pronunciation, Sound } from "./sound";
 import { guessVowelsAfterStress, looksForeign } from "./stress";
 
+function sayShva(sounds: Sound[], at: number): void {
+  sounds[at] = { consonant: sounds[at]?.consonant ?? "", vowel: "e" };
+}
+
 /** In a word that no entry explains, a first בְּ is the preposition, unless it is shaped like בְּדִיקָה or בְּרִית. */
 function opensWithIn([first, second, ...rest]: readonly Unit[]): boolean {
   if (first?.char !== "ב" || first.vowel !== SHVA || !second || "רל".includes(second.char)) return false;
@@ -19,7 +23,7 @@ export function pronounceByRule(units: readonly Unit[], vowelsAfterStress?: numb
   const isForeign = looksForeign(units);
   const sounds = soundsByRule(markKamatzKatan(units, stress, isForeign), isForeign);
   const start = units[0] && isShuruk(units[0]) ? 1 : 0;
-  if (opensWithIn(units.slice(start))) sounds[start] = { consonant: sounds[start]?.consonant ?? "", vowel: "e" };
+  if (opensWithIn(units.slice(start))) sayShva(sounds, start);
   return { sounds, stress };
 }
 
@@ -64,5 +68,7 @@ export function pronounceForm(entry: DictionaryEntry, form: InflectedForm): Pron
     const isNewCluster = unit.vowel === SHVA && at > 0 && units[at - 1]?.vowel !== lemma.units[at - 1]?.vowel;
     return isNewCluster || (unit.vowel === SHVA && at + 1 >= shared) ? byRule : known;
   });
+  // The prefix of תְּבַקֵּשׁ keeps its vowel, though תְּבוּאָה loses it.
+  if (form.grammar.tense === "future" && units[0]?.vowel === SHVA) sayShva(sounds, 0);
   return { sounds, stress: stressIndex(units, form.vowelsAfterStress) };
 }

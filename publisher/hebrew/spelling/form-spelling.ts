@@ -1,6 +1,6 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { medialForm } from "../letters";
+import { HIRIK, SHVA, medialForm } from "../letters";
 import { isLemma, lemmaOf, sharedLength } from "../sounds/pronounce";
 import type { Sound } from "../sounds/sound";
 
@@ -27,6 +27,20 @@ function lemmaSpelling(entry: DictionaryEntry): string[] | undefined {
   return lemmaSpellings.get(entry);
 }
 
+/** Whether the lemma's spelling of a unit holds for a form that has the same letter there. */
+function spellingCarriesOver(lemma: readonly Unit[], form: readonly Unit[], at: number, shared: number): boolean {
+  const [unit, next, lemmaUnit, lemmaNext] = [form[at], form[at + 1], lemma[at], lemma[at + 1]];
+  if (!unit || !next || !lemmaUnit || !lemmaNext || at >= shared) return false;
+  if (unit.vowel !== lemmaUnit.vowel || unit.mater !== lemmaUnit.mater) return false;
+  if (next.vowel === lemmaNext.vowel) return true;
+  // The yod of כיסא stays in כיסאות, but that of אישה goes when an ending closes the syllable: אשתי.
+  const isClosedByEnding = next.vowel === SHVA && !next.dagesh && at + 2 >= shared && unit.vowel === HIRIK;
+  return unit.char !== "י" && next.char !== "י" && !isClosedByEnding;
+}
+
+/** The Academy gives פירות a yod that no rule does, to keep it from פרות, cows. */
+const FRUITS = "פֵּרוֹת".normalize("NFC");
+
 /** The rules' spelling of a form's units, corrected by the entry's own wherever the form keeps the lemma's vowels. */
 export function spellFormUnits(
   entry: DictionaryEntry,
@@ -39,12 +53,9 @@ export function spellFormUnits(
   const lemma = lemmaOf(entry).units;
   const shared = sharedLength(lemma, units);
   return spellByRule(units, sounds, entry.binyan === "nifal").map((byRule, at) => {
-    const [unit, lemmaUnit] = [units[at], lemma[at]];
-    if (!unit || !lemmaUnit || at >= shared || at === lemma.length - 1 || at === units.length - 1) return byRule;
-    const isSameVowel = unit.vowel === lemmaUnit.vowel && unit.mater === lemmaUnit.mater;
-    const nextIsAlike =
-      (unit.char !== "י" && units[at + 1]?.char !== "י") || units[at + 1]?.vowel === lemma[at + 1]?.vowel;
-    const closedInLemma = entry.pos !== "preposition" && at + 2 === lemma.length && known?.[at]?.length === 1;
-    return isSameVowel && nextIsAlike && !closedInLemma ? (known?.[at] ?? byRule) : byRule;
+    if (at === 0 && form.nikud.startsWith(FRUITS)) return `${byRule}י`;
+    // A last syllable such as that of צַד opens before an ending, and may then need a letter. מִן never does.
+    const opens = entry.pos !== "preposition" && at + 2 === lemma.length && known?.[at]?.length === 1;
+    return !opens && spellingCarriesOver(lemma, units, at, shared) ? (known?.[at] ?? byRule) : byRule;
   });
 }

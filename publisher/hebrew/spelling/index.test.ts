@@ -25,6 +25,8 @@ test("punctuation, digits and Latin stay as they are", () => {
 test.each([
   ["pool", "בְּרֵכוֹת", "בריכות"],
   ["plan", "תָּכְנִיּוֹת", "תוכניות"],
+  ["woman", "אִשְׁתִּי", "אשתי"],
+  ["fruit", "פֵּרוֹת", "פירות"],
   ["heart", "לִבִּי", "ליבי"],
   ["jerusalem", "יְרוּשָׁלַיִם", "ירושלים"],
 ])("the entry %s guides %s", (id, nikud, plain) => {
