@@ -31,6 +31,8 @@ export const mediaFiles: MediaFiles = {
     const partial = new File(partials, name);
     try {
       partial.write(bytes);
+      // On Android a write that runs out of room can stop short without failing.
+      if (partial.size !== bytes.length) throw new Error("The disk is full");
       await partial.move(new File(folder, name), { overwrite: true });
     } catch (error) {
       // The system may have taken the folder away.

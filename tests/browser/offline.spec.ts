@@ -2,7 +2,8 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, wri
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { test as withoutBackend } from "@playwright/test";
-import { startTestServer } from "../support/test-server";
+import Fastify from "fastify";
+import { webRoutes } from "@/server/routes/web";
 import { recordAudio } from "./support/audio";
 import { expect, test } from "./support/fixtures";
 import { airplaneMode, cards, readyOffline, restart } from "./support/library";
@@ -96,7 +97,7 @@ test("a full disk is reported, the issue stays readable, and downloads resume on
   await expect(page.getByText("Some sounds and pictures aren't downloaded yet.")).toBeVisible();
   const devtools = await context.newCDPSession(page);
   const { usage } = await page.evaluate(() => navigator.storage.estimate());
-  await devtools.send("Storage.overrideQuotaForOrigin", { origin: backend.url, quotaSize: usage + 10_000_000 });
+  await devtools.send("Storage.overrideQuotaForOrigin", { origin: backend.url, quotaSize: usage + 300_000 });
   await context.unroute("**/media/*");
   await page.getByRole("button", { name: "Refresh" }).click();
   await expect(page.getByRole("alert")).toContainText("This phone is out of storage.");
@@ -111,12 +112,13 @@ test("a full disk is reported, the issue stays readable, and downloads resume on
 withoutBackend("a new web build takes over, and is the one that starts with the server gone", async ({ page }) => {
   const webRoot = mkdtempSync(path.join(tmpdir(), "hebrew-learning-web-"));
   cpSync("dist/web", webRoot, { recursive: true });
-  const server = await startTestServer({ webRoot });
+  const server = Fastify({ forceCloseConnections: true });
+  await webRoutes(server, webRoot);
   const builds = () => page.evaluate(async () => (await caches.keys()).filter((name) => name.startsWith("app-")));
   const rewrite = (file, change) =>
     writeFileSync(`${webRoot}/${file}`, change(readFileSync(`${webRoot}/${file}`, "utf8")));
   try {
-    await page.goto(server.url);
+    await page.goto(await server.listen({ host: "127.0.0.1", port: 0 }));
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     const [oldBuild] = await builds();
 

@@ -13,7 +13,7 @@ const readEdit = ({ userId }, itemId) => ({
   row: { itemId, userId, readAt: new Date().toISOString() },
 });
 const publishHeader = (backend, header) =>
-  publishTo(backend, (store) => store.content.publish({ ...emptyBundle(), items: [headerOf(header)] }));
+  publishTo(backend, (content) => content.publish({ ...emptyBundle(), items: [headerOf(header)] }));
 
 test("a card has the title, translation, level, preview, thumbnail and read mark", async ({ account, openApp }) => {
   const { items } = await account.feed();
@@ -48,7 +48,7 @@ test.describe("in California", () => {
   test.use({ timezoneId: "America/Los_Angeles" });
 
   test("the issue turns at midnight in Israel, and a weekend has Friday's", async ({ page, backend, openApp }) => {
-    await publishTo(backend, (store) => store.content.publish(archiveOf(5, "2024-01-08")));
+    await publishTo(backend, (content) => content.publish(archiveOf(5, "2024-01-08")));
     await page.clock.install({ time: "2024-01-04T23:50:00+02:00" });
     await openApp();
     const expectIssue = async (day, heading, weekend) => {
@@ -117,7 +117,7 @@ test("with no cache and no network it says so, and fills in on reconnecting", as
 
 test("with nothing published it says so", async ({ backend, account, openApp }) => {
   const { items } = await account.feed();
-  await publishTo(backend, (store) => Promise.all(items.map(({ id }) => store.content.withdraw(id))));
+  await publishTo(backend, (content) => Promise.all(items.map(({ id }) => content.withdraw(id))));
   await expect((await openApp()).getByText("Nothing has been published yet")).toBeVisible();
 });
 
@@ -184,7 +184,7 @@ test.describe("the Archive", () => {
   const open = (page) => chip(page, "Archive").click();
 
   test("lists by date, filters by kind and level, and opens the Reader", async ({ backend, openApp }) => {
-    await publishTo(backend, (store) => store.content.publish(archiveOf(7, lastDay)));
+    await publishTo(backend, (content) => content.publish(archiveOf(7, lastDay)));
     const page = await openApp();
     await open(page);
     const madeUp = cards(list(page)).filter({ hasText: /\d{4}-\d\d-\d\d/ });
@@ -219,7 +219,7 @@ test.describe("the Archive", () => {
 
   test("scrolls to its oldest item while holding only a few screens of rows", async ({ backend, openApp }) => {
     const archive = archiveOf(120, lastDay);
-    await publishTo(backend, (store) => store.content.publish(archive));
+    await publishTo(backend, (content) => content.publish(archive));
     const page = await openApp();
     await open(page);
     await expect

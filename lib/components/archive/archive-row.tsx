@@ -20,7 +20,7 @@ export const ArchiveRow = memo(function ArchiveRow({ item, read, date }: ItemPro
       )}
       <Touchable testID="item-card" style={styles.row} onPress={() => openItem(item.id)}>
         <HebrewText size={20}>{spelled(nikudOn, item.title, item.titlePlain)}</HebrewText>
-        <EnglishText>{item.titleTranslation}</EnglishText>
+        <EnglishText style={styles.translation}>{item.titleTranslation}</EnglishText>
         <ItemFacts item={item} read={read} />
       </Touchable>
     </>
@@ -29,6 +29,7 @@ export const ArchiveRow = memo(function ArchiveRow({ item, read, date }: ItemPro
 
 const useStyles = themedStyles((colors) => ({
   date: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 6, fontWeight: "600" },
+  translation: { textAlign: "right" },
   row: {
     paddingHorizontal: 16,
     paddingTop: 6,

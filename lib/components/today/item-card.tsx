@@ -49,7 +49,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: CORNER.control,
-    backgroundColor: colors.page,
     overflow: "hidden",
   },
   picture: { width: "100%", height: "100%" },

@@ -1,13 +1,14 @@
 import { expect } from "@playwright/test";
-import { openStore } from "@/server/store";
+import { ContentStore } from "@/server/store/content";
+import { connectSqlite } from "@/server/store/sqlite";
 
 export const cards = (page) => page.getByTestId("item-card").filter({ visible: true });
 export const refresh = (page) => page.getByRole("button", { name: "Refresh" }).click();
 
 /** Writes to the running backend's store, as the publisher does. */
 export async function publishTo(backend, write) {
-  const store = await openStore({ dataDir: backend.dataDir, durable: false });
-  return write(store).finally(() => store.close());
+  const { db } = await connectSqlite(backend.dataDir, { durable: false, mustExist: true });
+  return write(new ContentStore(db)).finally(() => db.destroy());
 }
 
 /** Until the media have downloaded and the web build is stored. */
