@@ -1,5 +1,5 @@
 import { addDays, israelDay, latestWeekday } from "@/domain/calendar";
-import { emptyBundle } from "@/server/store/bundle-records";
+import { bundleOf } from "@/server/store/bundle-records";
 import { archiveOf, headerOf } from "../support/made-up-items";
 import { createAccount, PASSWORD } from "./support/account";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -13,7 +13,7 @@ const readEdit = ({ userId }, itemId) => ({
   row: { itemId, userId, readAt: new Date().toISOString() },
 });
 const publishHeader = (backend, header) =>
-  publishTo(backend, (content) => content.publish({ ...emptyBundle(), items: [headerOf(header)] }));
+  publishTo(backend, (content) => content.publish({ ...bundleOf([]), items: [headerOf(header)] }));
 
 test("a card has the title, translation, level, preview, thumbnail and read mark", async ({ account, openApp }) => {
   const { items } = await account.feed();

@@ -1,7 +1,7 @@
 import { addDays, isWeekend } from "@/domain/calendar";
 import type { ContentItem } from "@/domain/wire/content";
 import type { Store } from "@/server/store";
-import { emptyBundle, type UnpublishedBundle } from "@/server/store/bundle-records";
+import { bundleOf, type UnpublishedBundle } from "@/server/store/bundle-records";
 
 type Header = Pick<ContentItem, "id" | "publishDate"> & Partial<Omit<ContentItem, "updatedAt">>;
 
@@ -62,5 +62,5 @@ export function archiveOf(days: number, lastDay: string): UnpublishedBundle {
         ? [headerOf({ id: `${publishDate}-song`, publishDate, kind: "song" })]
         : []),
     ]);
-  return { ...emptyBundle(), items };
+  return { ...bundleOf([]), items };
 }

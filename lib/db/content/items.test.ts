@@ -1,4 +1,4 @@
-import { emptyBundle } from "@/server/store/bundle-records";
+import { bundleOf } from "@/server/store/bundle-records";
 import { openTestContentDb } from "@/tests/support/app-database";
 import { archiveOf, headerOf } from "@/tests/support/made-up-items";
 import { importBundle } from "./import";
@@ -8,7 +8,7 @@ const FRIDAY = "2027-01-08";
 
 async function cacheOf(items) {
   const content = await openTestContentDb();
-  await importBundle(content, { ...emptyBundle(), items });
+  await importBundle(content, { ...bundleOf([]), items });
   return content;
 }
 
