@@ -9,6 +9,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.tsx"],
+  setupFilesAfterEnv: ["<rootDir>/tests/phone/support/native-modules.ts"],
   resolver: "react-native-worklets/jest/resolver.js",
   transformIgnorePatterns: [
     "/node_modules/(?!(.*react-native|expo|@expo|@rn-primitives|@gorhom|standard-navigation|uuid))",
