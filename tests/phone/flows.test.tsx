@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { played, players, setAudioModeAsync } from "expo-audio";
 import { setStringAsync } from "expo-clipboard";
-import { act, fireEvent, renderRouter, screen, waitFor, within } from "expo-router/testing-library";
+import { act, cleanup, fireEvent, renderRouter, screen, waitFor, within } from "expo-router/testing-library";
 import { keychain } from "expo-secure-store";
 import { databases } from "expo-sqlite";
 import { ApiError } from "@/lib/api/api";
@@ -23,7 +23,7 @@ const received = (table) => backend.receivedOps.filter((op) => op.table === tabl
 const word = async (index) => (await screen.findAllByTestId("word", {}, PATIENCE))[index];
 
 async function quit() {
-  screen.unmount();
+  cleanup();
   await useSession.getState().learner?.close();
   useSession.setState(useSession.getInitialState(), true);
 }
