@@ -24,7 +24,9 @@ async function readSaveAndReview(page: Page, address: string): Promise<void> {
 
   await page.goto(`${address}/review`);
   await page.getByTestId("reveal").click();
-  const stored = page.waitForResponse(async (reply) => reply.url().includes("/sync") && (await reply.text()).includes('"ReviewLog"'));
+  const stored = page.waitForResponse(
+    async (reply) => reply.url().includes("/sync") && (await reply.text()).includes('"ReviewLog"'),
+  );
   await page.getByRole("button", { name: /^Good/ }).click();
   await stored;
 }

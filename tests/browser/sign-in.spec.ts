@@ -25,7 +25,11 @@ test("a new email makes an account, and the app says so", async ({ page, backend
   await expect(today(page)).toBeVisible();
 });
 
-test("a refusal shows the service's message and a retry, and keeps what was typed", async ({ page, backend, account }) => {
+test("a refusal shows the service's message and a retry, and keeps what was typed", async ({
+  page,
+  backend,
+  account,
+}) => {
   await page.goto(backend.url);
   const refusal = page.waitForResponse("**/auth/signin");
   await submit(page, account.email, "wrong password");

@@ -76,7 +76,7 @@ test("a tapped word plays from the phone's own copy, is explained, and is saved 
   await press("Back");
   await until(() => expect(players.size).toBe(0));
   await press(/Vocabulary/, "tab");
-  await find("button", /table, desk.*New/);
+  expect(await screen.findByTestId("saved-word", {}, PATIENCE)).toHaveTextContent(/table, desk.*New/);
 });
 
 test("nikud stays off after a restart with no connection", async () => {
@@ -128,13 +128,10 @@ test("reviews made offline reach the backend on reconnect", async () => {
 
   await press(/Review/, "tab");
   for (let card = 0; card < 3; card++) {
-    await screen.findByTestId("reveal", {}, PATIENCE);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-    fireEvent.press(screen.getByTestId("reveal"));
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    fireEvent.press(await screen.findByTestId("reveal", {}, PATIENCE));
     await press("Good, 1 day");
   }
-  await see("Session complete");
+  await see("Session summary");
   expect(received("ReviewLog")).toEqual([]);
 
   backend.failure = undefined;
