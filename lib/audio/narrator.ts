@@ -42,7 +42,8 @@ export class Narrator {
     this.speak({ mode: "all", line }, url, (end) => {
       if (end === "interrupted") this.state.setState({ mode: "paused" });
       // The line ended just as it was paused, so the next one waits.
-      else if (this.state.getState().mode === "paused") this.state.setState({ line: Math.min(line + 1, this.urls.length - 1) });
+      else if (this.state.getState().mode === "paused")
+        this.state.setState({ line: Math.min(line + 1, this.urls.length - 1) });
       else this.playFrom(line + 1, end === "finished");
     });
   }

@@ -78,7 +78,10 @@ export function typeset(tokens: readonly Token[], nikudOn: boolean): Cluster[] {
       if (next === undefined) return [wordOf(token)];
       const [mark = "", ...later] = ((token.after ?? "") + (next.before ?? "")).split(/\s+/);
       const pieces = [wordOf(token), ...[mark, ...later].map((text) => ({ text }))];
-      return pieces.map((piece, at) => ({ ...piece, spaced: later.length > 0 && at < pieces.length - 1 && (at > 0 || mark === "") }));
+      return pieces.map((piece, at) => ({
+        ...piece,
+        spaced: later.length > 0 && at < pieces.length - 1 && (at > 0 || mark === ""),
+      }));
     });
     // A bracket that opens among Latin words closes among them.
     if (after.startsWith(")", closing.length) && inner.some(({ text }) => text.endsWith("("))) closing += ")";

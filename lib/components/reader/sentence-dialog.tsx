@@ -1,7 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { recordProblem } from "@/lib/problem-log";
+import { copyText } from "@/lib/platform/clipboard";
 import { sentenceText } from "@/lib/reader/occurrence";
 import { useReaderSession, useReaderState } from "@/lib/reader/reader-session";
 import { usePreferences } from "@/lib/stores/preferences";
@@ -25,10 +24,11 @@ export function SentenceDialog() {
   if (line === undefined) return null;
 
   const text = sentenceText(line, nikudOn);
-  async function copy() {
-    const copied = await setStringAsync(text).catch(recordProblem);
-    showToast(t(copied === true ? "reader.copied" : "common.copyFailed"));
-  }
+  const copy = () =>
+    void copyText(text).then(
+      () => showToast(t("reader.copied")),
+      () => showToast(t("common.copyFailed")),
+    );
 
   return (
     <Dialog
@@ -41,7 +41,7 @@ export function SentenceDialog() {
         </>
       }
     >
-      <Touchable accessibilityLanguage="he" onPress={() => void copy()} style={styles.sentence}>
+      <Touchable accessibilityLanguage="he" onPress={copy} style={styles.sentence}>
         <HebrewText size={24} selectable={false}>
           {/^[^\u05D0-\u05EA]*[a-z]/i.test(text) ? RIGHT_TO_LEFT_MARK + text : text}
         </HebrewText>
