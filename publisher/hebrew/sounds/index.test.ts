@@ -13,7 +13,7 @@ const RULES = {
   "kamatz katan":
     "חָכְמָה khokhmá, תָּכְנִית tokhnít, צָהֳרַיִם tsohoráyim, וּבְכָל uvekhól, שָׁמְרָה shamrá, שָׁמְרוּ shamrú, הָרְחוֹב harkhóv",
   "loan words":
-    "דֵּמוֹקְרַטְיָה demokrátya, אֵנֶרְגְּיָה enérgya, פּוֹלִיטִיקָה polítika, בָּנָנָה banána, ג׳ִירָפָה jiráfa, צִ'יפְּס chips, זָ׳קֵט zhakét",
+    "דֵּמוֹקְרַטְיָה demokrátya, אֵנֶרְגְּיָה enérgya, פּוֹלִיטִיקָה polítika, בָּנָנָה banána, לִיטֶר líter, קַקְטוּס káktus, גְּלוֹבָּלִי globáli, ג׳ִירָפָה jiráfa, צִ'יפְּס chips, זָ׳קֵט zhakét",
   "nikud over full spelling": "סִיפּוּר sipúr, תִּקְוָוה tikvá, בִּנְיָין binyán, תָּוכְנִית tokhnít, מִצְווֹת mitsvót",
   "sounds that would merge": "הִזְהִיר hiz'hír, מִצְהָר mits'hár, תְּשׁוּבָה t'shuvá",
 };

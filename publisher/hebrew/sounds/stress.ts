@@ -70,6 +70,11 @@ const PENULTIMATE = anyOf(
   "(?:[EA]י?|e)נ\\*?u$",
   "eי?(?:ךA|הA|נ\\*Aה|נ\\*iי)$",
   "[AEi]י?הu$",
+  // Endings of loan words and foreign names: לִיטֶר, קַקְטוּס, פְרִידְמַן, גְּלוֹבָּלִי
+  "(?:iי|u|[aAeEo]י?:?C:)Ce[רלס]$",
+  "(?:[aeo]C:|iי|o)Cuס$",
+  "(?:iי|[aeo]|י:)[א-ת]:מaן$",
+  "(?:[aeoiuE]י?(?:C:)?)(?<![ימת]\\*?[ai]C:)C(?:Aא?[לט]|[eE]ט|iי[בט]|[ae]נ:ט)\\*?iי$",
   "C.*C.*C[aE]נiי$",
 );
 
