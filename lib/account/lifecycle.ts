@@ -2,7 +2,7 @@ import { ACCOUNT_DELETED, type Credentials } from "@/domain/wire/account";
 import { refusedWith } from "@/lib/api/api";
 import { backend } from "@/lib/api/backend";
 import type { SessionEnd } from "@/lib/api/session";
-import { CONTENT_FILE, CONTENT_MIGRATIONS } from "@/lib/db/content/schema";
+import { CONTENT_FILE, CONTENT_MIGRATIONS, CONTENT_SETTINGS } from "@/lib/db/content/schema";
 import { Database } from "@/lib/db/database";
 import { learnerFile } from "@/lib/db/learner/schema";
 import { readQueueStatus } from "@/lib/db/learner/sync-queue";
@@ -26,7 +26,7 @@ let leaving = Promise.resolve();
 export async function launch(): Promise<void> {
   try {
     await claimStorage(() => useSession.setState({ phase: "openElsewhere" }));
-    const content = await Database.open(await openDriver(CONTENT_FILE), CONTENT_MIGRATIONS);
+    const content = await Database.open(await openDriver(CONTENT_FILE, CONTENT_SETTINGS), CONTENT_MIGRATIONS);
     device = { api: backend, content, media: new MediaCache(backend, mediaFiles) };
     const stored = await readStoredSession();
     if (stored !== undefined) await enter(stored);

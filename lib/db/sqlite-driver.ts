@@ -2,9 +2,10 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "ex
 import { CONNECTION_SETTINGS } from "./connection-settings";
 import type { SqlDriver, SqlValue } from "./database";
 
-export async function openDriver(fileName: string): Promise<SqlDriver> {
+/** `fileSettings` run first, while a new file's page size can still be chosen. */
+export async function openDriver(fileName: string, fileSettings = ""): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(fileName);
-  await connection.execAsync(CONNECTION_SETTINGS);
+  await connection.execAsync(fileSettings + CONNECTION_SETTINGS);
 
   // Each call crosses to another thread, so a statement is prepared once and kept.
   const prepared = new Map<string, SQLiteStatement>();
