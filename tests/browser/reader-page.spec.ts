@@ -56,6 +56,7 @@ test("a picture has its caption beneath it, and Finish marks the text read", asy
   const { itemId, caption } = reader.feed.images.find((image) => image.itemId);
   await reader.open(reader.texts.find(({ id }) => id === itemId));
   const picture = page.getByRole("img", { name: caption });
+  await picture.scrollIntoViewIfNeeded();
   await expect.poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
   const box = await picture.boundingBox();
   expect((await page.getByText(caption).boundingBox()).y).toBeGreaterThanOrEqual(box.y + box.height);

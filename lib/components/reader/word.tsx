@@ -62,6 +62,8 @@ export const Word = memo(function Word({
       delayLongPress={LONG_PRESS_MS}
       onPress={() => session.tapWord({ line, token }, view.current)}
       onLongPress={hold}
+      // Else a browser makes a click of the lifting finger, on the dialog that has opened under it.
+      onTouchEnd={(event) => session.store.getState().held !== undefined && event.preventDefault()}
       accessibilityActions={[{ name: "longpress", label: t("reader.openSentence") }]}
       onAccessibilityAction={hold}
       style={({ pressed }) => [

@@ -1,7 +1,7 @@
 import { articleOf } from "@/bench/browser/texts";
-import { openStore } from "@/server/store";
 import { recordAudio } from "./audio";
 import { test as base, expect } from "./fixtures";
+import { publishTo } from "./library";
 
 const inOrder = (records) => records.toSorted((a, b) => a.order - b.order);
 
@@ -57,13 +57,8 @@ async function readerOn({ page, backend, account, openApp }) {
     /** Publishes the samples' sentences as one article, after `change` has had its way with the records. */
     async publish(words, change = undefined) {
       const bundle = articleOf(feed, "made-to-order", words);
-      const store = await openStore({ dataDir: backend.dataDir });
-      try {
-        await change?.(bundle, store);
-        await store.content.publish(bundle);
-      } finally {
-        await store.close();
-      }
+      change?.(bundle);
+      await publishTo(backend, (content) => content.publish(bundle));
       return textOf(bundle, bundle.items[0]);
     },
   };
