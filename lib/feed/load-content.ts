@@ -23,12 +23,15 @@ export async function fetchReading({ content, session }: ContentAccess, itemId: 
   const cached = await readReading(content, itemId);
   if (cached !== undefined && cached.entries.size === lexemeIdsIn(cached).length) return cached;
   try {
-    await importBundle(content, await session.call((api, token) => api.item(token, itemId)));
+    const bundle = await session.call((api, token) => api.item(token, itemId));
+    // Queued together, or the item's header from the feed, or an eviction, could take the text in between.
+    const [, reading] = await Promise.all([importBundle(content, bundle), readReading(content, itemId)]);
+    return reading ?? null;
   } catch (error) {
     if (refusedWith(error, 404)) return null;
     if (cached === undefined) throw error;
+    return cached;
   }
-  return (await readReading(content, itemId)) ?? null;
 }
 
 /** Returns whether any was missing. */
