@@ -1,2 +1,2 @@
-/** A phone scales text to the system's setting by itself. */
-export const textSize = (points: number): number => points;
+/** A phone scales text to the system's setting by itself, up to the text's `maxFontSizeMultiplier`. */
+export const textSize: (points: number, maxScale?: number) => number = (points) => points;

@@ -1,22 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { previewWait } from "@/domain/replay";
-import { AGAIN, EASY, GOOD, HARD } from "@/domain/scheduler";
+import { GRADES } from "@/domain/scheduler";
 import type { Card, Grade } from "@/domain/wire/learner";
-import { textSize } from "@/lib/platform/text-size";
 import { intervalText } from "@/lib/review/time-text";
-import { CORNER, MAX_TEXT_SCALE, themedStyles } from "@/lib/theme";
-import { EnglishText } from "../ui/text";
+import { CORNER, themedStyles } from "@/lib/theme";
 import { Touchable } from "../ui/touchable";
+import { FrameText, useFrameScale } from "./frame-text";
 import { GRADE_COLORS } from "./grade-colors";
 import { RoundButton } from "./round-button";
 
-/** With large text the pairs wrap into two rows. */
-const GRADE_PAIRS = [
-  [AGAIN, HARD],
-  [GOOD, EASY],
-] as const;
-const PAIR = { width: 132, height: 52 };
+/** The row makes room for the largest text, so that its height is the same with and without its buttons. */
+const ROW_HEIGHT = 44;
 
 function GradeButton({ card, grade, onGrade }: { card: Card; grade: Grade; onGrade: (grade: Grade) => void }) {
   const { t } = useTranslation();
@@ -29,12 +24,12 @@ function GradeButton({ card, grade, onGrade }: { card: Card; grade: Grade; onGra
       style={styles.grade}
       onPress={() => onGrade(grade)}
     >
-      <EnglishText variant="strong" color={GRADE_COLORS[grade]}>
+      <FrameText size={16} bold color={GRADE_COLORS[grade]}>
         {name}
-      </EnglishText>
-      <EnglishText variant="detail" color="quietText">
+      </FrameText>
+      <FrameText size={14} color="quietText">
         {interval}
-      </EnglishText>
+      </FrameText>
     </Touchable>
   );
 }
@@ -53,23 +48,19 @@ interface AnswerControlsProps {
 export function AnswerControls({ card, revealed, onReveal, onGrade }: AnswerControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TEXT_SCALE);
-  const pairSize = { flexBasis: textSize(PAIR.width * scale), minHeight: textSize(PAIR.height * scale) };
+  const height = ROW_HEIGHT * useFrameScale();
   return (
     <View style={styles.dock}>
       {!revealed && (
         <RoundButton testID="reveal" icon="reveal" size={68} label={t("review.reveal")} onPress={onReveal} />
       )}
-      <View style={styles.grades}>
-        {GRADE_PAIRS.map((pair) => (
-          <View key={pair[0]} style={[styles.pair, pairSize]}>
-            {revealed && pair.map((grade) => <GradeButton key={grade} card={card} grade={grade} onGrade={onGrade} />)}
-          </View>
-        ))}
-        {!revealed && (
-          <EnglishText variant="detail" color="quietText" style={[StyleSheet.absoluteFill, styles.hint]}>
+      <View style={[styles.grades, { height }]}>
+        {revealed ? (
+          GRADES.map((grade) => <GradeButton key={grade} card={card} grade={grade} onGrade={onGrade} />)
+        ) : (
+          <FrameText size={14} color="quietText" style={styles.hint}>
             {t("review.hint")}
-          </EnglishText>
+          </FrameText>
         )}
       </View>
     </View>
@@ -78,8 +69,7 @@ export function AnswerControls({ card, revealed, onReveal, onGrade }: AnswerCont
 
 const useStyles = themedStyles((colors) => ({
   dock: { width: "100%", maxWidth: 600, alignSelf: "center", padding: 12, gap: 8 },
-  grades: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  pair: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: 8 },
+  grades: { flexDirection: "row", gap: 6 },
   grade: {
     flex: 1,
     alignItems: "center",
@@ -90,5 +80,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: "hidden",
   },
-  hint: { textAlign: "center" },
+  hint: { flex: 1, textAlign: "center" },
 }));

@@ -69,5 +69,5 @@ export function PromptFace({ session, turn }: { session: ReviewSession; turn: Tu
 const styles = StyleSheet.create({
   centred: { textAlign: "center" },
   mute: { alignSelf: "center" },
-  picture: { alignSelf: "center", width: 200, height: 200 },
+  picture: { alignSelf: "center", width: "100%", minHeight: 140, maxHeight: 220, flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import type { ReviewSession } from "@/lib/review/review-session";
 import { useColors } from "@/lib/theme";
 import { IconButton } from "../ui/button";
 import { Icon, type IconName } from "../ui/icon";
-import { EnglishText } from "../ui/text";
+import { FrameText } from "./frame-text";
 
 const CounterIcon = memo(function CounterIcon({ name, color }: { name: IconName; color: "primaryText" | "quietText" }) {
   return <Icon name={name} size={22} color={useColors()[color]} />;
@@ -20,9 +20,9 @@ const DueCounter = memo(function DueCounter() {
   if (count === undefined) return null;
   return (
     <View style={styles.counter}>
-      <EnglishText variant="heading" color="quietText">
+      <FrameText size={16} bold color="quietText">
         {t("shell.due", { count })}
-      </EnglishText>
+      </FrameText>
       <CounterIcon name="due" color="quietText" />
     </View>
   );
@@ -52,17 +52,17 @@ export function SessionHeading({ session, promptType, left, canUndo }: SessionHe
     <View>
       <View style={styles.titleRow}>
         <UndoButton session={session} canUndo={canUndo} />
-        <EnglishText variant="title" role="heading" style={styles.title}>
+        <FrameText size={20} bold role="heading" style={styles.title}>
           {t(`review.ask.${promptType}`)}
-        </EnglishText>
+        </FrameText>
         <EndButton session={session} />
       </View>
       <View style={styles.counters}>
         <View style={styles.counter}>
           <CounterIcon name="remaining" color="primaryText" />
-          <EnglishText testID="cards-left" variant="heading" color="primaryText">
+          <FrameText testID="cards-left" size={16} bold color="primaryText">
             {t("review.left", { count: left })}
-          </EnglishText>
+          </FrameText>
         </View>
         <DueCounter />
       </View>
