@@ -2,10 +2,13 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "ex
 import { CONNECTION_SETTINGS } from "./connection-settings";
 import type { SqlDriver, SqlValue } from "./database";
 
+/** Ids are random, so a download touches every part of an index. 16 MB holds those of 100,000 reviews. */
+const MEMORY_SETTINGS = "PRAGMA cache_size = -16384; PRAGMA temp_store = MEMORY";
+
 /** `fileSettings` run first, while a new file's page size can still be chosen. */
 export async function openDriver(fileName: string, fileSettings = ""): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(fileName);
-  await connection.execAsync(fileSettings + CONNECTION_SETTINGS);
+  await connection.execAsync(`${fileSettings}${CONNECTION_SETTINGS}; ${MEMORY_SETTINGS}`);
 
   // Each call crosses to another thread, so a statement is prepared once and kept.
   const prepared = new Map<string, SQLiteStatement>();

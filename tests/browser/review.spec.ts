@@ -250,7 +250,7 @@ test("a long history shows its progress as it downloads, and no session starts o
   await openApp();
   await openTab(page, "Review");
   await expect(page.getByRole("progressbar", { name: "Restoring" })).toHaveAttribute("aria-valuenow", "66");
-  await expect(page.getByText("Your words and reviews are downloading")).toBeVisible();
+  await expect(page.getByText("Your words and reviews are still downloading")).toBeVisible();
   await expectAccessible(page);
 
   release();

@@ -20,7 +20,6 @@ interface DueOverviewProps {
 export function DueOverview({ startAtOnce = false, problem, onStart }: DueOverviewProps) {
   const { t } = useTranslation();
   const summary = useDueSummary();
-  // Half of a history would make known words look new.
   const restoring = useSyncStatus((status) => status.restoreProgress !== undefined);
   const starting = useIsFocused() && startAtOnce && !restoring && summary !== undefined && summary.dueCount > 0;
 
@@ -28,7 +27,8 @@ export function DueOverview({ startAtOnce = false, problem, onStart }: DueOvervi
     if (starting) onStart();
   }, [starting, onStart]);
 
-  if (restoring) return <Message icon="sync" text={t("review.restoring")} />;
+  if (restoring || (summary?.partlyDownloaded === 1 && summary.dueCount === 0))
+    return <Message icon="sync" text={t("review.restoring")} />;
   if (summary === undefined || starting) return <Loading />;
   if (summary.dueCount > 0) {
     return (

@@ -1,8 +1,7 @@
 export const CONTENT_FILE = "content.db";
 
 /** The feed writes in bulk, and each page is a call to the file system. The log is kept to SQLite's usual 4 MB. */
-export const CONTENT_SETTINGS =
-  "PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 128; PRAGMA temp_store = MEMORY;";
+export const CONTENT_SETTINGS = "PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 128;";
 
 /** Append only: a released step never changes. */
 export const CONTENT_MIGRATIONS = [

@@ -6,6 +6,8 @@ export interface DueSummary {
   dueCount: number;
   /** When the first card that is not yet due will be. */
   nextDueAt: string | null;
+  /** Whether some words still wait for the rest of a download, and so have no card. */
+  partlyDownloaded: 0 | 1;
 }
 
 export async function readDueSummary(db: LearnerDb): Promise<DueSummary> {
@@ -13,10 +15,11 @@ export async function readDueSummary(db: LearnerDb): Promise<DueSummary> {
     `SELECT
        (SELECT count(*) FROM cards WHERE due_at <= ?1) +
        (SELECT count(*) FROM cards WHERE state = 'new' AND due_at > ?1) AS dueCount,
-       (SELECT due_at FROM cards WHERE due_at > ?1 AND state <> 'new' ORDER BY due_at LIMIT 1) AS nextDueAt`,
+       (SELECT due_at FROM cards WHERE due_at > ?1 AND state <> 'new' ORDER BY due_at LIMIT 1) AS nextDueAt,
+       EXISTS (SELECT 1 FROM cards_to_build) AS partlyDownloaded`,
     [db.now().toISOString()],
   );
-  return summary ?? { dueCount: 0, nextDueAt: null };
+  return summary ?? { dueCount: 0, nextDueAt: null, partlyDownloaded: 0 };
 }
 
 export interface DueCard {

@@ -1,6 +1,9 @@
 import { replayCard, type Review } from "@/domain/replay";
 import type { Card, SavedWord } from "@/domain/wire/learner";
-import type { Sql } from "../database";
+import { allParsed, type Sql } from "../database";
+
+/** Bounds the logs held in memory, and lets the screen draw in between. */
+const WORDS_PER_REPLAY = 200;
 
 /** Replays the logs of these words. A word that is not saved loses its card, and is left out of the result. */
 export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promise<Map<string, Card>> {
@@ -29,4 +32,24 @@ export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promis
     ]);
   }
   return cards;
+}
+
+/**
+ * For a page of a download. A card that exists is never out of date, but a word that has none waits for the last page.
+ * So a restore replays each log once, and a word whose history is half here does not look new.
+ */
+export async function rebuildDownloadedCards(sql: Sql, wordIds: readonly string[], hasMore: boolean): Promise<void> {
+  await sql.run("INSERT OR IGNORE INTO cards_to_build SELECT value FROM json_each(?)", [JSON.stringify(wordIds)]);
+  const ready = hasMore ? "saved_word_id IN (SELECT saved_word_id FROM cards)" : "true";
+  const [ids = []] = await allParsed<string[]>(
+    sql,
+    `SELECT json_group_array(saved_word_id) AS json FROM cards_to_build WHERE ${ready}`,
+  );
+  for (let start = 0; start < ids.length; start += WORDS_PER_REPLAY) {
+    await rebuildCards(sql, ids.slice(start, start + WORDS_PER_REPLAY));
+  }
+  if (ids.length > 0)
+    await sql.run("DELETE FROM cards_to_build WHERE saved_word_id IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(ids),
+    ]);
 }

@@ -36,6 +36,9 @@ export const LEARNER_MIGRATIONS = [
   CREATE INDEX cards_by_saving ON cards (saved_at, saved_word_id, state);
   CREATE INDEX cards_by_lexeme ON cards (lexeme_id, state);
 
+  -- Words that came early in a long download, and get their cards when it ends.
+  CREATE TABLE cards_to_build (saved_word_id TEXT PRIMARY KEY) WITHOUT ROWID;
+
   CREATE TABLE review_days (day TEXT PRIMARY KEY, reviews INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TRIGGER count_added_log AFTER INSERT ON synced_rows WHEN NEW.reviewed_word_id IS NOT NULL BEGIN
     INSERT INTO review_days VALUES (NEW.json ->> 'localDay', 1) ON CONFLICT (day) DO UPDATE SET reviews = reviews + 1;

@@ -2,7 +2,7 @@ import { MAX_OPS_PER_CALL, type SyncOp, type SyncReply } from "@/domain/wire/syn
 import type { Sql } from "../database";
 import { readMeta, writeMeta } from "../meta";
 import type { LearnerDb } from "./learner-db";
-import { rebuildCards } from "./rebuild-cards";
+import { rebuildDownloadedCards } from "./rebuild-cards";
 import { mergeOps, readVersions } from "./synced-rows";
 
 /** Small enough to go up a poor connection within the time-out. */
@@ -39,7 +39,8 @@ export function applySyncReply(db: LearnerDb, reply: SyncReply): Promise<boolean
       await sql.run("UPDATE sync_ops SET rejection = ? WHERE id = ?", [message, id]);
     }
     if (reply.restarted) await queueEveryRow(sql);
-    await rebuildCards(sql, await mergeOps(sql, reply.changes, await readVersions(sql, reply.changes)));
+    const wordIds = await mergeOps(sql, reply.changes, await readVersions(sql, reply.changes));
+    await rebuildDownloadedCards(sql, wordIds, reply.hasMore);
     await writeMeta(sql, "syncCursor", reply.cursor);
     await writeMeta(sql, "lastSyncAt", db.now().toISOString());
     return reply.changes.some((change) => !reply.accepted.includes(change.id));
