@@ -1,7 +1,7 @@
 import type { Synthesizer } from "@echogarden/espeak-ng-emscripten";
 import { PublishingError } from "../publishing-error";
 import { phonemesOf, type Phoneme } from "./phonemes";
-import { concatenate, trimSilence } from "./sound";
+import { concatenate, scaled, trimSilence } from "./sound";
 import type { Phrase, Voice } from "./voice";
 
 const WORDS_PER_MINUTE = 150;
@@ -39,7 +39,7 @@ function say(synthesizer: Synthesizer, { words, end }: Phrase): Float32Array {
   const chunks: Float32Array[] = [];
   let said = "";
   synthesizer.synthesize(phonemeText(phonemes) + end, (samples, events) => {
-    chunks.push(new Float32Array(samples).map((sample) => sample / 0x8000));
+    chunks.push(scaled(samples, 1 / 0x8000));
     for (const event of events) if (event.type === "phoneme") said += event.id ?? "";
     return false;
   });

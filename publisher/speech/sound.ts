@@ -18,9 +18,17 @@ export function concatenate(parts: readonly Float32Array[]): Float32Array {
   return whole;
 }
 
+// These loops are indexed: over every sample of every clip, iterators and callbacks are several times slower.
+
+export function scaled(samples: Float32Array | Int16Array, gain: number): Float32Array {
+  const result = new Float32Array(samples.length);
+  for (let at = 0; at < samples.length; at++) result[at] = (samples[at] ?? 0) * gain;
+  return result;
+}
+
 export function peakOf(samples: Float32Array): number {
   let peak = 0;
-  for (const sample of samples) peak = Math.max(peak, Math.abs(sample));
+  for (let at = 0; at < samples.length; at++) peak = Math.max(peak, Math.abs(samples[at] ?? 0));
   return peak;
 }
 
@@ -38,7 +46,8 @@ export function loudnessOf({ samples, sampleRate }: Sound): number {
   const powers: number[] = [];
   for (let start = 0; start < samples.length; start += size) {
     let sum = 0;
-    for (const sample of samples.subarray(start, start + size)) sum += sample * sample;
+    const end = Math.min(start + size, samples.length);
+    for (let at = start; at < end; at++) sum += (samples[at] ?? 0) ** 2;
     powers.push(sum / size);
   }
   const pause = powers.reduce((loudest, power) => Math.max(loudest, power), 0) / 100;
@@ -48,5 +57,5 @@ export function loudnessOf({ samples, sampleRate }: Sound): number {
 
 export function evenLoudness(sound: Sound): Sound {
   const gain = Math.min(TARGET_LOUDNESS / loudnessOf(sound), MAX_PEAK / peakOf(sound.samples));
-  return { ...sound, samples: sound.samples.map((sample) => sample * gain) };
+  return { ...sound, samples: scaled(sound.samples, gain) };
 }
