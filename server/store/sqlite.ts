@@ -14,6 +14,8 @@ import {
 import type { Connection, Tables } from "./tables";
 
 export const DATABASE_FILE = "hebrew-learning.db";
+/** A checkpoint holds up every request. At the default of 1,000 pages, one comes every few dozen syncs. */
+export const CHECKPOINT_PAGES = 8000;
 const BUSY_TIMEOUT_MS = 5000;
 const CACHED_STATEMENTS = 200;
 
@@ -82,6 +84,7 @@ export async function connectSqlite(
   const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   await switchToWal(database);
   database.pragma(`synchronous = ${durable ? "full" : "off"}`);
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma("secure_delete = on");
 
   const dialect = Object.assign(new SqliteDialect({ database }), { createDriver: () => new EagerLockDriver(database) });

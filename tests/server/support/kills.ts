@@ -7,6 +7,12 @@ import { reviews } from "./ops";
 const DEVICES = 4;
 const OPS_PER_SYNC = 20;
 
+function countDown(count: number, then: () => void): () => void {
+  return () => {
+    if (--count === 0) then();
+  };
+}
+
 /** Kills the server again and again while devices are syncing, then looks for every op that it acknowledged. */
 export async function killDuringSyncs(program: Program, database: StoreOptions, kills: number) {
   let server = await program.serve(database);
@@ -14,12 +20,14 @@ export async function killDuringSyncs(program: Program, database: StoreOptions, 
   const acknowledged: string[] = [];
   const cursors: (string | undefined)[] = [];
   let restarts = 0;
+  let whenSynced: () => void;
 
   async function syncOnce(client: Client, device: number): Promise<void> {
     const reply = await client.sync(reviews(OPS_PER_SYNC), cursors[device]);
     acknowledged.push(...reply.accepted);
     cursors[device] = reply.cursor;
     if (reply.restarted) restarts++;
+    whenSynced();
   }
 
   async function syncUntilCutOff(client: Client, device: number): Promise<unknown> {
@@ -33,9 +41,11 @@ export async function killDuringSyncs(program: Program, database: StoreOptions, 
   try {
     for (let kill = 0; kill < kills; kill++) {
       const client = clientFor(server.url, accessToken);
-      await syncOnce(client, 0);
+      const enough = new Promise<void>((resolve) => (whenSynced = countDown(DEVICES + (kill % 7), resolve)));
       const devices = Array.from({ length: DEVICES }, (_, device) => syncUntilCutOff(client, device));
-      await sleep(20 + ((kill * 37) % 60));
+      // Kill at a different point of the next syncs each time.
+      await Promise.race([enough, ...devices]);
+      await sleep(kill % 5);
       await server.stop("SIGKILL");
       // fetch fails with a TypeError when its connection goes. Anything else is the server's fault.
       const fault = ((await Promise.all(devices)) as Error[]).find(({ name }) => name !== "TypeError");
