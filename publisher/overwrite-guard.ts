@@ -1,4 +1,3 @@
-import { israelDay } from "@/domain/calendar";
 import { stripNikud } from "@/domain/nikud";
 import type { Store } from "@/server/store";
 import type { Manuscript } from "./manuscript";
@@ -26,21 +25,18 @@ export function refuseSharedIds(manuscripts: readonly Manuscript[]): void {
  * A correction keeps the date and most words, or moves the date and keeps every word.
  * Tomorrow's forecast, typed over today's, does neither.
  */
-export async function refuseOverwrite(store: Store, manuscript: Manuscript, now: Date): Promise<void> {
+export async function refuseOverwrite(store: Store, manuscript: Manuscript): Promise<void> {
   const { itemId, path, source, sentences } = manuscript;
-  if (!(await store.content.hasItem(itemId))) return;
-  const stored = await store.feed.item(itemId, israelDay(now));
-  const [item] = stored?.items ?? [];
-  const advice = 'If this is a new text, give it an "Id:" line of its own. To replace the old one, add --replace.';
-  if (stored === undefined || item === undefined) {
-    throw new PublishingError(`${path}: "${itemId}" is already an item that is dated ahead or withdrawn. ${advice}`);
-  }
+  const stored = await store.content.readItem(itemId);
+  const [item] = stored.items;
+  if (item === undefined) return;
 
   const kept = overlap(
     stored.tokens.map(({ surfaceNikud }) => surfaceNikud),
     sentences.flatMap(({ words }) => words.map(({ analysis }) => analysis.surface)),
   );
   if (kept < (item.publishDate === source.header?.publishDate ? MIN_WORDS_KEPT : 1)) {
+    const advice = 'If this is a new text, give it an "Id:" line of its own. To replace the old one, add --replace.';
     throw new PublishingError(
       `${path}: "${itemId}" is already "${item.titleTranslation}" of ${item.publishDate}. ${advice}`,
     );

@@ -10,7 +10,6 @@ import { describeOutstanding } from "./report";
 import { loadVoice } from "./speech/load-voice";
 
 export interface PublishOptions extends Omit<MediaOptions, "voiceModule"> {
-  now: Date;
   /** Lets a file take the place of a different text that has its id. */
   replace?: boolean;
   /** Leaves the words that are already out as they are. Otherwise each is brought up to date with the library. */
@@ -33,11 +32,11 @@ export async function publish(
   store: Store,
   manuscripts: readonly Manuscript[],
   library: Library,
-  { now, replace = false, keepPublishedWords = false, ...mediaOptions }: PublishOptions,
+  { replace = false, keepPublishedWords = false, ...mediaOptions }: PublishOptions = {},
 ): Promise<PublishOutcome> {
   refuseUnready(manuscripts);
   refuseSharedIds(manuscripts);
-  if (!replace) for (const manuscript of manuscripts) await refuseOverwrite(store, manuscript, now);
+  if (!replace) for (const manuscript of manuscripts) await refuseOverwrite(store, manuscript);
 
   const published = new Set((await store.feed.lexemes([...library.entries.keys()])).lexemes.map(({ id }) => id));
   const used = entryIdsUsedBy(manuscripts);

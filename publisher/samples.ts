@@ -26,7 +26,6 @@ export async function loadSamples(store: Store, contentDir: string, now: Date): 
   const manuscripts = missing.map(({ path, id }) => readManuscript(path, library, { id, date }));
   for (const finding of manuscripts.flatMap(describeFindings)) console.error(finding);
   await publish(store, manuscripts, library, {
-    now,
     keepPublishedWords: true,
     onProgress: progressReporter("Making audio and pictures"),
   });

@@ -17,7 +17,7 @@ async function publishFiles(paths: string[], flags: LibraryFlag & { replace?: bo
   const now = new Date();
   const onProgress = progressReporter("Making audio and pictures");
   const outcome = await withStore((store) =>
-    publish(store, manuscripts, library, { now, replace: flags.replace, onProgress }),
+    publish(store, manuscripts, library, { replace: flags.replace, onProgress }),
   );
   for (const { id, publishDate, change } of outcome.items) {
     const timing = publishDate > israelDay(now) ? `held until ${publishDate}` : `dated ${publishDate}`;

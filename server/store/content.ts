@@ -1,6 +1,6 @@
-import type { Notice } from "@/domain/wire/content";
+import type { ContentBundle, Notice } from "@/domain/wire/content";
 import { batches } from "./batches";
-import { draftOf, draftsOf, type RecordDraft, type UnpublishedBundle } from "./bundle-records";
+import { bundleOf, draftOf, draftsOf, type RecordDraft, type UnpublishedBundle } from "./bundle-records";
 import type { ContentRecord, Queries } from "./tables";
 
 type RecordKey = Pick<ContentRecord, "kind" | "id">;
@@ -112,6 +112,12 @@ export class ContentStore {
       const placed = { ...draft, target_id: targetId, withdrawn: target?.withdrawn ?? 0 };
       await write(edition, await changedAmong(edition.tx, [placed]));
     });
+  }
+
+  /** The item as it was last published, even while it is held or withdrawn. Empty if there is none. */
+  async readItem(id: string): Promise<ContentBundle> {
+    const items = this.db.selectFrom("content_records").selectAll().where("kind", "=", "item");
+    return bundleOf(await items.where("id", "=", id).execute());
   }
 
   /** True for a withdrawn item too. */

@@ -18,7 +18,7 @@ beforeEach(async () => {
 afterEach(() => store.close());
 
 const send = (text, { name = "text.txt", ...options } = {}) =>
-  publish(store, [desk.read(text, name)], desk.library(), { now: new Date(`${TODAY}T10:00Z`), threads: 1, ...options });
+  publish(store, [desk.read(text, name)], desk.library(), { threads: 1, ...options });
 const stored = (id = "text") => store.feed.item(id, TODAY);
 const fileAt = (url) => store.media.read(url.split("/").at(-1), 0, 1e7);
 const toneAt = async (url) => pitchAt(decodeMp3(await fileAt(url)), 0.3, 250, 490);
@@ -82,13 +82,16 @@ test("a correction redoes only what changed, and the other sentences keep their 
   );
 });
 
-describe("an item that is out", () => {
-  const [date, nextDate] = [TODAY, "2027-01-07"];
+describe.each([
+  ["that is out", TODAY, "2027-01-07"],
+  ["dated ahead", "2027-01-11", "2027-01-12"],
+])("an item %s", (_, date, nextDate) => {
   const body = "סֵפֶר עַל הַשֻּׁלְחָן.\nA book is on the table.\n";
 
-  test("is corrected and moved by its own file", async () => {
+  test("is corrected, moved and brought back by its own file", async () => {
     await send(header(date) + body);
     expect((await send(`${header(date)}${body}שִׁיר\nA song\n`)).items[0].change).toBe("corrected");
+    await store.content.withdraw("text");
     expect((await send(`${header(nextDate)}${body}שִׁיר\nA song\n`)).items[0].publishDate).toBe(nextDate);
   });
 
@@ -105,7 +108,7 @@ test("files with Hebrew names are different items, and files with one name are r
   const text = `${header()}סֵפֶר\nA book\n`;
   expect(desk.read(text, "ספר 1.txt").itemId).not.toBe(desk.read(text, "שיר 1.txt").itemId);
   const twins = [desk.read(text, "a/news.txt"), desk.read(text, "b/News.txt")];
-  await expect(publish(store, twins, desk.library(), { now: new Date() })).rejects.toThrow('would both be "news"');
+  await expect(publish(store, twins, desk.library())).rejects.toThrow('would both be "news"');
 });
 
 test("a corrected entry reaches learners with the next text, even one without that word", async () => {
