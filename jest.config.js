@@ -24,7 +24,6 @@ module.exports = {
       displayName: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
       transform: { "\\.m?[jt]s$": "<rootDir>/tests/support/esbuild-transform.js" },
-      transformIgnorePatterns: ["/node_modules/(?!jose/)"],
     },
     phone("android"),
     phone("ios"),

@@ -9,6 +9,9 @@ import { backend } from "@/lib/api/backend";
 import { useSession } from "@/lib/stores/session";
 import { fixtureContent } from "../support/fixture-content";
 
+// The first test compiles the whole app.
+jest.setTimeout(300_000);
+
 const content = fixtureContent();
 backend.publish(content);
 for (const { audioUrl } of Object.values(content).flat()) backend.mediaFiles.set(audioUrl, new Uint8Array([1]));

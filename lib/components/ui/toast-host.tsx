@@ -23,6 +23,7 @@ export function ToastHost() {
 
 const useStyles = themedStyles((colors) => ({
   toast: {
+    pointerEvents: "none",
     marginHorizontal: 16,
     paddingHorizontal: 16,
     paddingVertical: 12,
