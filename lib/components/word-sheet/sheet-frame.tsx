@@ -73,9 +73,11 @@ const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={Ground}
-      handleComponent={Handle}
+      handleComponent={null}
       onClose={onSwipedAway}
     >
+      {/* Part of the content, since a quick finger leaves a handle this thin before a drag has begun. */}
+      <View style={styles.handle} />
       <Page onClose={onClose}>
         <BottomSheetScrollView ref={scroller} contentContainerStyle={styles.body}>
           <Body />
@@ -86,7 +88,6 @@ const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
 });
 
 const Ground = () => <View style={useStyles().ground} />;
-const Handle = () => <View style={useStyles().handle} />;
 const Body = () => use(PageContext)?.body;
 
 function Page({ onClose, children }: { onClose: () => void; children: ReactNode }) {
