@@ -1,5 +1,5 @@
 import { lineOf } from "@/tests/support/line-of";
-import { clipFor, sentenceText, sourceSentenceOf } from "./occurrence";
+import { clipFor, meaningOf, sentenceText, sourceSentenceOf } from "./occurrence";
 
 const school = { expressionId: "school", audioUrl: "/word.mp3" };
 const line = { ...lineOf("זֶה (בֵּית סֵפֶר) גָּדוֹל.", { 1: school, 2: school }), audioUrl: "/line.mp3" };
@@ -7,9 +7,15 @@ const at = (index) => ({ line, token: line.tokens[index] });
 
 test("a tap plays the written word, or else its lexeme, and a word with no entry plays its sentence", () => {
   const entry = { audioUrl: "/lemma.mp3" };
-  expect(clipFor(at(1), entry)).toBe("/word.mp3");
-  expect(clipFor(at(0), entry)).toBe("/lemma.mp3");
-  expect(clipFor(at(1), undefined)).toBe("/line.mp3");
+  expect(clipFor({ ...at(1), entry })).toBe("/word.mp3");
+  expect(clipFor({ ...at(0), entry })).toBe("/lemma.mp3");
+  expect(clipFor(at(1))).toBe("/line.mp3");
+});
+
+test("one sense is given only where publishing chose it", () => {
+  const entry = { definitions: ["peace", "hello"] };
+  expect(meaningOf({ token: { meaning: "hello" }, entry })).toBe("hello");
+  expect(meaningOf({ token: {}, entry })).toBe("peace; hello");
 });
 
 test("a saved word keeps its sentence, with the word or the whole expression marked", () => {

@@ -9,9 +9,25 @@ export interface Occurrence {
   token: Token;
 }
 
+/** An occurrence with what the dictionary has for it. */
+export interface Lookup extends Occurrence {
+  entry: Entry | undefined;
+  expression: Entry | undefined;
+}
+
+export function lookUp({ line, token }: Occurrence, entries: ReadonlyMap<string, Entry>): Lookup {
+  return { line, token, entry: entries.get(token.lexemeId ?? ""), expression: entries.get(token.expressionId ?? "") };
+}
+
 /** The word as written, or else its lexeme. A word with no entry gives its sentence. */
-export function clipFor({ line, token }: Occurrence, entry: Entry | undefined): string | undefined {
-  return entry === undefined ? line.audioUrl : (token.audioUrl ?? entry.audioUrl);
+export function clipFor({ line, token, entry, expression }: Lookup): string | undefined {
+  const known = entry ?? expression;
+  return known === undefined ? line.audioUrl : (token.audioUrl ?? known.audioUrl);
+}
+
+/** Where publishing chose no sense for this sentence, all of them are given alike. */
+export function meaningOf({ token, entry }: Lookup): string | undefined {
+  return entry && (token.meaning ?? entry.definitions.join("; "));
 }
 
 /** The neighbours that make up the word's expression, or the word alone. */

@@ -10,11 +10,11 @@ import { markRead } from "@/lib/db/learner/marks";
 import type { WordStates } from "@/lib/hooks/use-word-states";
 import { showProblem, showToast } from "@/lib/toasts";
 import { createClipWarmer } from "./clip-warmer";
-import { clipFor, type Occurrence } from "./occurrence";
+import { clipFor, lookUp, type Lookup, type Occurrence } from "./occurrence";
 
 interface ReaderState {
   /** The word in the Word sheet, and the view that shows it. */
-  tapped?: Occurrence & { view: View | null };
+  tapped?: Lookup & { view: View | null };
   /** The line in the Sentence dialog. */
   held?: Line;
   translateAll: boolean;
@@ -52,9 +52,9 @@ export function createReaderSession({ media, db }: Learner, { item, lines, entri
     finish,
     warm: createClipWarmer(media),
     tapWord(occurrence: Occurrence, view: View | null) {
-      const { lexemeId, expressionId } = occurrence.token;
-      playClip(media, clipFor(occurrence, entries.get(lexemeId ?? expressionId ?? "")));
-      store.setState({ tapped: { ...occurrence, view } });
+      const lookup = lookUp(occurrence, entries);
+      playClip(media, clipFor(lookup));
+      store.setState({ tapped: { ...lookup, view } });
     },
     tapLine(line: Line, index: number) {
       narrator.tapLine(index);

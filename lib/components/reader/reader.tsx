@@ -24,11 +24,12 @@ function Underlines({ reading }: { reading: Reading }) {
   return null;
 }
 
-function TappedWordSheet({ entries, height }: Pick<Reading, "entries"> & { height: number }) {
+function TappedWordSheet({ height }: { height: number }) {
   const session = useReaderSession();
   const tapped = useReaderState((state) => state.tapped);
   const states = useReaderState((state) => state.wordStates);
-  const page = tapped && occurrencePage(tapped, entries, states, () => session.holdLine(tapped.line));
+  const page =
+    tapped && occurrencePage({ lookup: tapped, states, onOpenSentence: () => session.holdLine(tapped.line) });
   return <SheetFrame page={page} height={height} onClose={session.closeSheet} />;
 }
 
@@ -38,7 +39,7 @@ export function Reader({ reading }: { reading: Reading }) {
   const [session] = useState(() => createReaderSession(learner, reading));
   const [barHeight, setBarHeight] = useState(0);
   const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * SHEET.shareOfScreen);
-  const { item, lines, images, entries } = reading;
+  const { item, lines, images } = reading;
   useAudioWhileFocused();
 
   return (
@@ -54,7 +55,7 @@ export function Reader({ reading }: { reading: Reading }) {
       >
         <TextPage item={item} lines={lines} images={images} covered={sheetHeight - barHeight} />
         <PlaybackBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)} />
-        <TappedWordSheet entries={entries} height={sheetHeight} />
+        <TappedWordSheet height={sheetHeight} />
         <SentenceDialog />
         <Underlines reading={reading} />
       </Screen>

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Entry } from "@/lib/db/content/records";
@@ -10,14 +9,14 @@ import { EnglishText, HebrewText } from "../ui/text";
 interface EntryDetailsProps {
   entry: Entry;
   /** The definitions that the sheet has not already given. */
-  senses: readonly string[];
+  senses?: readonly string[];
   /** Whether those are beside the one that applies in the sentence. */
   others?: boolean;
   saved: boolean;
 }
 
 /** What the dictionary says under a headword. */
-export const EntryDetails = memo(function EntryDetails({ entry, senses, others = false, saved }: EntryDetailsProps) {
+export function EntryDetails({ entry, senses = [], others = false, saved }: EntryDetailsProps) {
   const { t } = useTranslation();
   const { image } = entry;
   return (
@@ -50,7 +49,7 @@ export const EntryDetails = memo(function EntryDetails({ entry, senses, others =
       {saved && <WordHistory lexemeId={entry.id} />}
     </>
   );
-});
+}
 
 function numbered(senses: readonly string[]): string {
   return senses.map((sense, index) => (senses.length > 1 ? `${index + 1}. ${sense}` : sense)).join("\n");

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useDeferredValue, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { EnglishText, HebrewText } from "../ui/text";
 
@@ -14,6 +14,8 @@ interface HeadwordProps {
 }
 
 export function Headword({ hebrew, plain, translit, size, ref, children }: HeadwordProps) {
+  // Buttons are slow to draw, and the word should not wait for them.
+  const speakers = useDeferredValue(children, null);
   return (
     <View style={styles.row}>
       <View ref={ref} accessible tabIndex={-1} style={styles.spellings}>
@@ -25,7 +27,7 @@ export function Headword({ hebrew, plain, translit, size, ref, children }: Headw
           {translit}
         </EnglishText>
       </View>
-      {children}
+      {speakers}
     </View>
   );
 }

@@ -1,13 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { spelled } from "@/domain/nikud";
 import { useIsPlayable } from "@/lib/audio/player";
-import type { Entry, Reading } from "@/lib/db/content/records";
-import { useFocusOn } from "@/lib/hooks/use-focus-on";
+import type { Entry } from "@/lib/db/content/records";
 import type { WordStates } from "@/lib/hooks/use-word-states";
 import { describeGrammar } from "@/lib/reader/describe-word";
-import { clipFor, sourceSentenceOf, type Occurrence } from "@/lib/reader/occurrence";
-import { usePreferences } from "@/lib/stores/preferences";
+import { clipFor, meaningOf, sourceSentenceOf, type Lookup } from "@/lib/reader/occurrence";
 import { themedStyles, TOUCH_TARGET } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
 import { EnglishText } from "../ui/text";
@@ -15,110 +12,85 @@ import { Touchable } from "../ui/touchable";
 import { ConjugationsLink, SaveButton } from "./entry-actions";
 import { EntryDetails } from "./entry-details";
 import { Headword } from "./headword";
+import { OccurrenceLead, WrittenWord } from "./occurrence-lead";
 import type { SheetPage } from "./sheet-frame";
 import { WordParts } from "./word-parts";
-import { WordSpeakers } from "./word-speakers";
 
-interface Lookup {
-  occurrence: Occurrence;
-  entry: Entry | undefined;
-  expression: Entry | undefined;
+interface ExplanationProps {
+  lookup: Lookup;
   states: WordStates;
   onOpenSentence: () => void;
 }
 
-const NO_SENSES: string[] = [];
-
-/** The Word sheet for a word in a text. The docked buttons are for what it leads with. */
-export function occurrencePage(
-  occurrence: Occurrence,
-  entries: Reading["entries"],
-  states: WordStates,
-  onOpenSentence: () => void,
-): SheetPage {
-  const { id, lexemeId = "", expressionId = "" } = occurrence.token;
-  const [entry, expression] = [entries.get(lexemeId), entries.get(expressionId)];
-  const lead = expression ?? entry;
+/** The Word sheet for a word in a text. The docked Save is for what it leads with. */
+export function occurrencePage(props: ExplanationProps): SheetPage {
+  const { lookup, states } = props;
+  const { token, entry, expression } = lookup;
+  const first = expression ?? entry;
   return {
-    id,
-    body: <OccurrenceBody {...{ occurrence, entry, expression, states, onOpenSentence }} />,
-    actions: lead && (
+    id: token.id,
+    lead: <OccurrenceLead lookup={lookup} />,
+    body: <Explanation {...props} />,
+    actions: first && (
       <>
-        <SaveButton entry={lead} saved={lead.id in states} source={() => sourceOf(occurrence, lead === expression)} />
-        <ConjugationsLink entry={entry?.pos === "verb" ? entry : lead} />
+        <SaveButton entry={first} saved={first.id in states} source={() => sourceOf(lookup, first)} />
+        <ConjugationsLink entry={entry?.pos === "verb" ? entry : first} />
       </>
     ),
   };
 }
 
-function sourceOf(occurrence: Occurrence, ofExpression: boolean) {
-  const sourceSentence = sourceSentenceOf(occurrence, ofExpression ? "expression" : "word");
-  return { sourceItemId: occurrence.line.itemId, sourceSentence };
+function sourceOf(lookup: Lookup, saving: Entry) {
+  const sourceSentence = sourceSentenceOf(lookup, saving === lookup.expression ? "expression" : "word");
+  return { sourceItemId: lookup.line.itemId, sourceSentence };
 }
 
-function OccurrenceBody({ occurrence, entry, expression, states, onOpenSentence }: Lookup) {
+function Explanation({ lookup, states, onOpenSentence }: ExplanationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { token, line } = occurrence;
-  const top = useFocusOn(token);
-  const nikudOn = usePreferences((preferences) => preferences.nikudOn);
-  const clip = clipFor(occurrence, entry ?? expression);
-  const playable = useIsPlayable(clip);
-  const grammar = describeGrammar(token.grammar);
-  // With no sense chosen for this sentence, all of them are given alike.
-  const meaning = token.meaning ?? entry?.definitions.join("; ");
-  const otherSenses = token.meaning === undefined ? [] : entry?.definitions.filter((sense) => sense !== meaning);
+  const { token, line, entry, expression } = lookup;
   const { parts = [] } = token;
-  const partsAddToMeaning = parts.length > 1 || parts.some(({ gloss }) => gloss.replaceAll(" / ", "; ") !== meaning);
-  const isLemma = token.surfaceNikud === entry?.lemmaNikud && token.translit === entry.translit;
+  const playable = useIsPlayable(clipFor(lookup));
+  const grammar = describeGrammar(token.grammar);
+  const partsSayMore =
+    parts.length > 1 || parts.some(({ gloss }) => gloss.replaceAll(" / ", "; ") !== meaningOf(lookup));
+  const isLemma = token.surfaceNikud === entry?.lemmaNikud && (token.translit ?? entry.translit) === entry.translit;
+  const otherSenses = token.meaning === undefined ? [] : entry?.definitions.filter((sense) => sense !== token.meaning);
 
   return (
     <>
       {expression && (
         <>
-          <Headword ref={top} hebrew={expression.lemmaNikud} translit={expression.translit} size={26}>
-            <SpeakerButton url={expression.audioUrl} label={t("wordSheet.playExpression")} />
-          </Headword>
-          <EnglishText variant="title">{expression.definitions.join("; ")}</EnglishText>
-          <EntryDetails entry={expression} senses={NO_SENSES} saved={expression.id in states} />
-          <EnglishText variant="caption" color="quietText" style={styles.section}>
-            {t("wordSheet.thisWord")}
-          </EnglishText>
+          <EntryDetails entry={expression} saved={expression.id in states} />
+          <View style={styles.section}>
+            <EnglishText variant="caption" color="quietText">
+              {t("wordSheet.thisWord")}
+            </EnglishText>
+            <WrittenWord lookup={lookup} />
+          </View>
         </>
       )}
-      <Headword
-        ref={expression ? undefined : top}
-        hebrew={token.surfaceNikud}
-        plain={spelled(nikudOn, token.surfaceNikud, token.surfacePlain)}
-        translit={token.translit ?? (token.surfaceNikud === entry?.lemmaNikud ? entry.translit : undefined)}
-        size={expression ? 22 : 28}
-      >
-        <WordSpeakers url={entry ? clip : (token.audioUrl ?? clip)} />
-      </Headword>
-      <EnglishText testID="meaning" variant={expression ? "strong" : "title"} color={entry ? "text" : "quietText"}>
-        {entry ? meaning : t("wordSheet.noDefinition")}
-      </EnglishText>
       {!playable && (
         <EnglishText variant="detail" color="danger">
           {t("audio.unavailable")}
         </EnglishText>
       )}
-      {partsAddToMeaning && <WordParts parts={parts} />}
+      {partsSayMore && <WordParts parts={parts} />}
       {grammar !== "" && (
         <EnglishText variant="detail" color="quietText">
           {grammar}
         </EnglishText>
       )}
       {entry && (
-        <View style={styles.entry}>
+        <View style={styles.section}>
           {!isLemma && (
             <Headword hebrew={entry.lemmaNikud} translit={entry.translit} size={22}>
               <SpeakerButton url={entry.audioUrl} label={t("wordSheet.playLemma")} />
             </Headword>
           )}
-          <EntryDetails entry={entry} senses={otherSenses ?? NO_SENSES} others saved={entry.id in states} />
+          <EntryDetails entry={entry} senses={otherSenses} others saved={entry.id in states} />
           {expression && (
-            <SaveButton alone entry={entry} saved={entry.id in states} source={() => sourceOf(occurrence, false)} />
+            <SaveButton alone entry={entry} saved={entry.id in states} source={() => sourceOf(lookup, entry)} />
           )}
         </View>
       )}
@@ -132,7 +104,6 @@ function OccurrenceBody({ occurrence, entry, expression, states, onOpenSentence 
 }
 
 const useStyles = themedStyles((colors) => ({
-  section: { paddingTop: 8, borderTopWidth: 1, borderColor: colors.border },
-  entry: { marginTop: 2, paddingTop: 4, gap: 2, borderTopWidth: 1, borderColor: colors.border },
+  section: { marginTop: 2, paddingTop: 6, gap: 2, borderTopWidth: 1, borderColor: colors.border },
   sentence: { minHeight: TOUCH_TARGET, justifyContent: "center" },
 }));

@@ -1,6 +1,16 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { createContext, memo, use, useCallback, useEffect, useRef, type ReactNode, type RefObject } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +23,8 @@ const AT_ONCE = { duration: 1 };
 export interface SheetPage {
   /** A new id starts the page from its top. */
   id: string;
+  /** The answer itself, which is drawn in the very next frame. The rest follows as soon as that is out. */
+  lead: ReactNode;
   body: ReactNode;
   /** Docked at the bottom, beside the close button. */
   actions: ReactNode;
@@ -88,29 +100,49 @@ const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
 });
 
 const Ground = () => <View style={useStyles().ground} />;
-const Body = () => use(PageContext)?.body;
+
+/** The page whose lead is already drawn. While that is an earlier one, it must be neither seen nor used. */
+function useSettledPage() {
+  const page = use(PageContext);
+  const settled = useDeferredValue(page);
+  return { page, settled, stale: settled?.id !== page?.id };
+}
+
+function Body() {
+  const styles = useStyles();
+  const { page, settled, stale } = useSettledPage();
+  return (
+    <>
+      {page?.lead}
+      <View testID="word-details" style={[styles.rest, stale && styles.unseen]}>
+        {settled?.body}
+      </View>
+    </>
+  );
+}
 
 function Page({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const page = use(PageContext);
+  const { page, settled, stale } = useSettledPage();
   const whileOpen = { testID: "word-sheet", role: "dialog", "aria-label": t("wordSheet.label") } as const;
   return (
     <View {...(page && whileOpen)} collapsable={false} onAccessibilityEscape={onClose} style={styles.page}>
       {children}
-      {page && (
-        <View style={[styles.dock, { marginBottom: bottom }]}>
-          <View style={styles.actions}>{page.actions}</View>
-          <CloseButton onClose={onClose} />
-        </View>
-      )}
+      <View style={stale && styles.untouchable}>{settled && <Dock actions={settled.actions} onClose={onClose} />}</View>
     </View>
   );
 }
 
-const CloseButton = memo(function CloseButton({ onClose }: { onClose: () => void }) {
-  return <IconButton icon="close" label={useTranslation().t("common.close")} onPress={onClose} />;
+const Dock = memo(function Dock({ actions, onClose }: { actions: ReactNode; onClose: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.dock, { marginBottom: useSafeAreaInsets().bottom }]}>
+      <View style={styles.actions}>{actions}</View>
+      <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+    </View>
+  );
 });
 
 const useStyles = themedStyles((colors) => ({
@@ -132,7 +164,10 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   page: { flex: 1 },
-  body: { paddingHorizontal: 16, paddingBottom: 12, gap: 6 },
+  body: { paddingHorizontal: 16, paddingBottom: 12 },
+  rest: { paddingTop: 6, gap: 6 },
+  unseen: { opacity: 0, pointerEvents: "none" },
+  untouchable: { pointerEvents: "none" },
   dock: {
     flexDirection: "row",
     alignItems: "center",

@@ -23,7 +23,12 @@ interface WordSheetProps {
 /** An entry by itself, outside any text. It goes last in a screen, whose bottom it covers. */
 export function WordSheet({ entry, onClose }: WordSheetProps) {
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
-  const page = entry && { id: entry.id, body: <Body entry={entry} />, actions: <Actions entry={entry} /> };
+  const page = entry && {
+    id: entry.id,
+    lead: <Lead entry={entry} />,
+    body: <Body entry={entry} />,
+    actions: <Actions entry={entry} />,
+  };
   return <SheetFrame page={page} height={height} onClose={onClose} />;
 }
 
@@ -32,22 +37,27 @@ function useSavedWord({ id }: Entry) {
   return useStored(["learner"], ["savedWord", id], async ({ db }) => (await readSavedWord(db, id)) ?? null).data;
 }
 
-function Body({ entry }: { entry: Entry }) {
+function Lead({ entry }: { entry: Entry }) {
   const top = useFocusOn(entry.id);
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
-  const saved = useSavedWord(entry);
   const { lemmaNikud, lemmaPlain, translit } = entry;
   return (
+    <Headword
+      ref={top}
+      hebrew={lemmaNikud}
+      plain={spelled(nikudOn, lemmaNikud, lemmaPlain)}
+      translit={translit}
+      size={28}
+    >
+      <WordSpeakers url={entry.audioUrl} />
+    </Headword>
+  );
+}
+
+function Body({ entry }: { entry: Entry }) {
+  const saved = useSavedWord(entry);
+  return (
     <>
-      <Headword
-        ref={top}
-        hebrew={lemmaNikud}
-        plain={spelled(nikudOn, lemmaNikud, lemmaPlain)}
-        translit={translit}
-        size={28}
-      >
-        <WordSpeakers url={entry.audioUrl} />
-      </Headword>
       <EntryDetails entry={entry} senses={entry.definitions} saved={saved !== null} />
       {saved?.sourceSentence && <SourceSentenceView source={saved.sourceSentence} />}
     </>
