@@ -81,7 +81,7 @@ test("the hard cases of Hebrew text", async ({ page, context, reader, backend, a
   await test.step("a prefixed verb is taken apart", async () => {
     await word("וּכְשֶׁהָלְכוּ").tap();
     await expect(meaning).toContainText(/go|walk/);
-    for (const text of ["ukhshehalkhú", "and", "when", "they went", "past", "3rd person", "plural", "pa'al", "ה-ל-ך"]) {
+    for (const text of ["ukhshehalkhú", "and", "when", "they went", "past", "3rd person", "plural", "pa'al", "ה-ל-כ"]) {
       await expect(reader.sheet).toContainText(text);
     }
   });

@@ -74,7 +74,7 @@ export async function recordAudio(page, backendUrl) {
     async expectLastPlayed(url) {
       await expect.poll(async () => (await audible()).at(-1)).toBe(await hashOf(url));
     },
-    isPlaying: () => page.evaluate(() => [...window["heard"].elements].some((audio) => !audio.paused)),
+    isPlaying: () => page.evaluate(() => [...window["heard"].elements].some((audio) => !audio.paused && !audio.error)),
     playerCount: () => page.evaluate(() => window["heard"].elements.size),
   };
 }
