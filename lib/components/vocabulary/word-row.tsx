@@ -1,16 +1,15 @@
-import { memo, useRef } from "react";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { spelled } from "@/domain/nikud";
 import type { ListedWord } from "@/lib/db/vocabulary";
 import { intervalText } from "@/lib/review/time-text";
 import { usePreferences } from "@/lib/stores/preferences";
 import { themedStyles, useColors } from "@/lib/theme";
 import { IconButton } from "../ui/button";
-import { Icon } from "../ui/icon";
 import { EnglishText, HebrewText } from "../ui/text";
 import { Touchable } from "../ui/touchable";
+import { SwipeToDelete } from "./swipe-to-delete";
 
 const STATE_COLORS = { new: "primaryText", learning: "accentText", review: "text", mastered: "success" } as const;
 
@@ -19,16 +18,6 @@ export function headwordOf({ entry, source }: ListedWord, nikudOn: boolean): str
   if (entry !== undefined) return spelled(nikudOn, entry.lemmaNikud, entry.lemmaPlain);
   return source === null ? undefined : spelled(nikudOn, source.nikud.word, source.plain.word);
 }
-
-function DeleteHint() {
-  return (
-    <View style={useStyles().deleteHint}>
-      <Icon name="delete" size={26} color={useColors().onDanger} />
-    </View>
-  );
-}
-
-const renderDeleteHint = () => <DeleteHint />;
 
 interface WordRowProps {
   word: ListedWord;
@@ -41,9 +30,7 @@ export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: Wo
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const swipeable = useRef<SwipeableMethods>(null);
-  // A browser ends a mouse drag with a click, which must not open the word.
-  const dragged = useRef(false);
+  const askToDelete = useCallback(() => onDelete(word), [onDelete, word]);
   const headword = headwordOf(
     word,
     usePreferences((preferences) => preferences.nikudOn),
@@ -51,50 +38,46 @@ export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: Wo
   const { entry, state } = word;
   const waitMs = state === "new" ? 0 : Date.parse(word.dueAt) - now.getTime();
 
-  function onSwiped() {
-    swipeable.current?.close();
-    onDelete(word);
-  }
-
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderDeleteHint}
-      onSwipeableOpenStartDrag={() => (dragged.current = true)}
-      onSwipeableWillOpen={onSwiped}
-      onSwipeableClose={() => (dragged.current = false)}
-      containerStyle={styles.divided}
-      childrenContainerStyle={styles.row}
-    >
-      <Touchable testID="saved-word" style={styles.word} onPress={() => dragged.current || onOpen(word)}>
-        {headword !== undefined && <HebrewText style={styles.headword}>{headword}</HebrewText>}
-        <View style={styles.english}>
-          <EnglishText numberOfLines={2} color={entry === undefined ? "quietText" : "text"}>
-            {entry?.definitions.join("; ") ?? t("vocabulary.notDownloaded")}
-          </EnglishText>
-          <EnglishText variant="detail" color="quietText">
-            <EnglishText variant="detail" color={STATE_COLORS[state]} style={styles.state}>
-              {t(`cardStates.${state}`)}
-            </EnglishText>
-            {" · "}
-            {waitMs > 0 ? t("vocabulary.dueIn", { interval: intervalText(waitMs) }) : t("vocabulary.dueNow")}
-          </EnglishText>
-        </View>
-      </Touchable>
-      <IconButton
-        icon="delete"
-        color={colors.quietText}
-        label={t("vocabulary.deleteWord", { word: headword ?? t("vocabulary.thisWord") })}
-        onPress={() => onDelete(word)}
-      />
-    </Swipeable>
+    <SwipeToDelete onSwiped={askToDelete} style={styles.row}>
+      {(isMoving) => (
+        <>
+          <Touchable testID="saved-word" style={styles.word} onPress={() => isMoving || onOpen(word)}>
+            {headword !== undefined && <HebrewText style={styles.headword}>{headword}</HebrewText>}
+            <View style={styles.english}>
+              <EnglishText numberOfLines={2} color={entry === undefined ? "quietText" : "text"}>
+                {entry?.definitions.join("; ") ?? t("vocabulary.notDownloaded")}
+              </EnglishText>
+              <EnglishText variant="detail" color="quietText">
+                <EnglishText variant="detail" color={STATE_COLORS[state]} style={styles.state}>
+                  {t(`cardStates.${state}`)}
+                </EnglishText>
+                {" · "}
+                {waitMs > 0 ? t("vocabulary.dueIn", { interval: intervalText(waitMs) }) : t("vocabulary.dueNow")}
+              </EnglishText>
+            </View>
+          </Touchable>
+          <IconButton
+            icon="delete"
+            color={colors.quietText}
+            label={t("vocabulary.deleteWord", { word: headword ?? t("vocabulary.thisWord") })}
+            onPress={askToDelete}
+          />
+        </>
+      )}
+    </SwipeToDelete>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  divided: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  row: { flexDirection: "row", alignItems: "center", paddingRight: 4, backgroundColor: colors.surface },
+  row: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: 4,
+    backgroundColor: colors.surface,
+  },
   // Reversed, so that the Hebrew is read first, sits on the right, and takes a line of its own when space is short.
   word: {
     flex: 1,
@@ -111,5 +94,4 @@ const useStyles = themedStyles((colors) => ({
   headword: { flexShrink: 1 },
   english: { flexGrow: 1, flexBasis: "55%", gap: 2 },
   state: { fontWeight: "600" },
-  deleteHint: { width: 96, alignItems: "center", justifyContent: "center", backgroundColor: colors.danger },
 }));
