@@ -2,6 +2,7 @@ import { ApiError } from "@/lib/api/api";
 import type { Session } from "@/lib/api/session";
 import type { LearnerDb } from "@/lib/db/learner/learner-db";
 import { applySyncReply, readNextBatch } from "@/lib/db/learner/sync-queue";
+import { gatherPages } from "./gather-pages";
 
 export interface ExchangedPage {
   changedData: boolean;
@@ -18,7 +19,11 @@ export async function exchangeChanges(
   let batch = await readNextBatch(db);
   for (;;) {
     const { ops, cursor } = batch;
-    const reply = await session.call((api, token) => api.sync(token, ops, cursor));
+    const reply = await gatherPages(
+      await session.call((api, token) => api.sync(token, ops, cursor)),
+      (following) => session.call((api, token) => api.sync(token, [], following)),
+      (progress) => onPage?.({ changedData: false, progress }),
+    );
     const changedData = await applySyncReply(db, reply);
     onPage?.({ changedData, progress: reply.hasMore ? (reply.progress ?? 0) : undefined });
 
