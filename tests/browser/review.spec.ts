@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, gradeCard, openReview, openTab, saveWords } from "./support/review";
-import { DAY, daysAgo, reviewEdit, settingsEdit, wordIdOf } from "./support/seed";
+import { DAY, daysAgo, reviewEdit, wordIdOf } from "./support/seed";
 
 const MINUTE = 60_000;
 const badge = (page) => page.getByTestId("due-badge");
@@ -60,9 +60,12 @@ test("Check 7: Again on a review card makes it due in 10 minutes, with a lapse a
 
 test("Check 8: with a daily limit of 10 and 25 cards due, the session has exactly 10", async ({ account, openApp }) => {
   const words = await saveWords(account, 25);
-  await account.push([settingsEdit(account.userId, { dailyLimit: 10 })]);
   const page = await openApp();
   await openReview(page, 25);
+  await expect(left(page)).toHaveText("25 left");
+  await button(page, "Settings").click();
+  await page.getByRole("textbox", { name: "Daily review limit" }).fill("10");
+  await button(page, "Back").click();
   for (const [index, word] of words.slice(0, 10).entries()) {
     await expect(left(page)).toHaveText(`${10 - index} left`);
     await expect(prompt(page)).toHaveText(word.lemmaNikud);
@@ -134,8 +137,16 @@ test("a double tap neither grades from the reveal button, nor grades twice, nor 
     await doubleTap(page, button(page, "Good"), gapMs);
     await expect(left(page)).toHaveText(`${2 - index} left`);
   }
-  await gradeCard(page, "Easy");
+  await page.getByTestId("reveal").click();
+  // With time stopped, the second tap is a quick one however busy the machine is.
+  await page.clock.pauseAt(Date.now() + 5000);
+  const { x, y } = await button(page, "Easy").boundingBox();
+  await page.touchscreen.tap(x + 10, y + 10);
+  await expect(summary(page)).toBeVisible();
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.clock.resume();
   await expect.poll(() => serverGrades(account)).toEqual([2, 2, 3]);
+  await expect(summary(page)).toBeVisible();
 });
 
 test("Space and 1–4 work, but not held down, and not on another screen", async ({ account, openApp }) => {

@@ -20,7 +20,7 @@ function useCatchingUp(session: ReviewSession): void {
       void session.catchUp().then((skipped) => {
         if (skipped) showToast(t("review.skipped"));
       }, recordProblem);
-    if (session.isUnderWay) catchUp();
+    catchUp();
     return useSyncStatus.subscribe((status, before) => {
       if (before.syncing && !status.syncing) catchUp();
     });

@@ -32,8 +32,14 @@ export function TurnView({ session, state, turn }: { session: ReviewSession; sta
   );
   useReviewKeys(reveal, grade);
   useTurnSound(session, turn);
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [turn.id]);
-  useEffect(() => readOut(face.current), [turn.id, turn.revealed]);
+  useEffect(() => {
+    // Both need the new layout, and asking for it before the frame would have it worked out twice.
+    const frame = requestAnimationFrame(() => {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+      readOut(face.current);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [turn.id, turn.revealed]);
 
   return (
     <>
