@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { DeckCard } from "@/lib/review/deck";
-import { themedStyles, TOUCH_TARGET } from "@/lib/theme";
+import { themedStyles } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
 import { StoredImage } from "../ui/stored-image";
-import { EnglishText, HebrewText } from "../ui/text";
-import { HEADWORD_SIZE } from "./prompt-face";
+import { EnglishText } from "../ui/text";
+import { Headword } from "./headword";
 import { SourceSentenceView } from "./source-sentence";
 
 export function AnswerFace({ word: { entry, source } }: { word: DeckCard }) {
@@ -14,18 +14,16 @@ export function AnswerFace({ word: { entry, source } }: { word: DeckCard }) {
   return (
     <>
       <View>
-        <View style={styles.headword}>
-          <HebrewText testID="answer-word" size={HEADWORD_SIZE} bold style={styles.lemma}>
-            {entry.lemmaNikud}
-          </HebrewText>
+        <Headword testID="answer-word" text={entry.lemmaNikud} />
+        <View style={styles.sound}>
+          <EnglishText color="quietText" style={styles.translit}>
+            {entry.translit} ·{" "}
+            <EnglishText color="quietText" style={styles.wordClass}>
+              {t(`wordSheet.wordClasses.${entry.wordClass ?? entry.pos}`)}
+            </EnglishText>
+          </EnglishText>
           <SpeakerButton url={entry.audioUrl} label={t("review.listen")} />
         </View>
-        <EnglishText color="quietText" style={styles.centred}>
-          {entry.translit} ·{" "}
-          <EnglishText color="quietText" style={styles.wordClass}>
-            {t(`wordSheet.wordClasses.${entry.wordClass ?? entry.pos}`)}
-          </EnglishText>
-        </EnglishText>
       </View>
       <EnglishText variant="heading" style={styles.centred}>
         {entry.definitions.join("; ")}
@@ -48,9 +46,8 @@ export function AnswerFace({ word: { entry, source } }: { word: DeckCard }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  headword: { flexDirection: "row", alignItems: "center" },
-  // The padding balances the speaker, so that the word stays in the middle.
-  lemma: { flex: 1, paddingLeft: TOUCH_TARGET, textAlign: "center" },
+  sound: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  translit: { flexShrink: 1, textAlign: "center" },
   centred: { textAlign: "center" },
   wordClass: { fontStyle: "italic" },
   figure: { alignItems: "center", gap: 4 },

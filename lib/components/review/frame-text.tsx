@@ -4,7 +4,7 @@ import { textSize } from "@/lib/platform/text-size";
 import { EnglishText } from "../ui/text";
 
 /** The width that the four grades need at the usual text size. */
-const GRADES_WIDTH = 260;
+const GRADES_WIDTH = 270;
 const LARGEST_SCALE = 1.5;
 
 /** How far the text around the card may grow. At 200% it would leave a small phone no room for the card itself. */

@@ -8,20 +8,16 @@ import { playPrompt } from "@/lib/review/use-turn-sound";
 import { usePreferences } from "@/lib/stores/preferences";
 import { Button } from "../ui/button";
 import { StoredImage } from "../ui/stored-image";
-import { HebrewText } from "../ui/text";
+import { Headword } from "./headword";
 import { RoundButton } from "./round-button";
 import { MarkedSentence } from "./source-sentence";
-
-export const HEADWORD_SIZE = 40;
 
 /** A homograph keeps its nikud whatever the setting, and its sentence tells apart words that nikud does not. */
 function MeaningPrompt({ word: { entry, isHomograph, source } }: { word: DeckCard }) {
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
   return (
     <>
-      <HebrewText testID="prompt-word" size={HEADWORD_SIZE} bold style={styles.centred}>
-        {spelled(nikudOn || isHomograph, entry.lemmaNikud, entry.lemmaPlain)}
-      </HebrewText>
+      <Headword testID="prompt-word" text={spelled(nikudOn || isHomograph, entry.lemmaNikud, entry.lemmaPlain)} />
       {isHomograph && source !== null && <MarkedSentence source={source} style={styles.centred} />}
     </>
   );
