@@ -96,7 +96,9 @@ export async function connectSqlite(
       const statement = database.prepare<unknown[], Row>(query.sql);
       // During another request's transaction it waits its turn, so that it never sees what is not committed.
       return async (...parameters) =>
-        database.inTransaction ? (await db.executeQuery({ ...query, parameters })).rows : statement.all(parameters);
+        database.inTransaction
+          ? (await db.executeQuery<Row>({ ...query, parameters })).rows
+          : statement.all(parameters);
     },
     copyTo: async (target) => void (await sql`vacuum into ${target}`.execute(db)),
     scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
