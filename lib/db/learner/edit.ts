@@ -1,9 +1,9 @@
 import { nextUpdatedAt } from "@/domain/row-version";
 import type { Card } from "@/domain/wire/learner";
 import type { RowEdit, SyncOp } from "@/domain/wire/sync";
-import type { Reader, Sql } from "../database";
+import type { Reader } from "../database";
 import type { LearnerDb } from "./learner-db";
-import { rebuildCards } from "./rebuild-cards";
+import { rebuildCards, type RebuiltCard } from "./rebuild-cards";
 import { addressOf, mergeOps, readVersions } from "./synced-rows";
 
 /**
@@ -15,35 +15,32 @@ export async function edit(
   plan: (sql: Reader) => RowEdit[] | Promise<RowEdit[]>,
 ): Promise<Map<string, Card>> {
   const cards = await db.database.transaction(async (sql) => {
-    const wordIds = await storeAndQueue(db, sql, await plan(sql));
-    const rebuilt = await rebuildCards(sql, wordIds);
-    await storeAndQueue(
-      db,
-      sql,
-      wordIds.map((id) => cardEdit(id, rebuilt.get(id))),
-    );
+    const edits = await plan(sql);
+    if (edits.length === 0) return [];
+    const versions = await readVersions(sql, edits);
+    const ops = edits.map((change) => opOf(db, change, versions.get(addressOf(change))?.createdAt));
+    const rebuilt = await rebuildCards(sql, await mergeOps(sql, ops, versions));
+
+    // Each is newer than its stored row, so there is no version to compare with.
+    const cardOps = rebuilt.map((each) => opOf(db, cardEdit(each), each.updatedAt));
+    if (cardOps.length > 0) await mergeOps(sql, cardOps, new Map());
+    await sql.run("INSERT INTO sync_ops (id, json) SELECT value ->> 'id', value FROM json_each(?)", [
+      JSON.stringify([...ops, ...cardOps]),
+    ]);
     return rebuilt;
   });
   db.onEdit();
-  return cards;
+  return new Map(cards.flatMap(({ wordId, card }) => (card === undefined ? [] : [[wordId, card]])));
 }
 
-function cardEdit(rowId: string, card: Card | undefined): RowEdit {
+function cardEdit({ wordId: rowId, card }: RebuiltCard): RowEdit {
   return card === undefined
     ? { table: "Card", rowId, op: "delete" }
     : { table: "Card", rowId, op: "upsert", row: card };
 }
 
-async function storeAndQueue(db: LearnerDb, sql: Sql, edits: RowEdit[]): Promise<string[]> {
-  if (edits.length === 0) return [];
-  const versions = await readVersions(sql, edits);
-  const ops = edits.map((change) => {
-    const createdAt = nextUpdatedAt(versions.get(addressOf(change))?.createdAt, db.now());
-    const row = change.op === "upsert" ? { ...change.row, updatedAt: createdAt } : undefined;
-    return { ...change, row, id: db.newId(), createdAt } as SyncOp;
-  });
-  await sql.run("INSERT INTO sync_ops (id, json) SELECT value ->> 'id', value FROM json_each(?)", [
-    JSON.stringify(ops),
-  ]);
-  return mergeOps(sql, ops, versions);
+function opOf(db: LearnerDb, change: RowEdit, lastUpdatedAt: string | undefined): SyncOp {
+  const createdAt = nextUpdatedAt(lastUpdatedAt, db.now());
+  const row = change.op === "upsert" ? { ...change.row, updatedAt: createdAt } : undefined;
+  return { ...change, row, id: db.newId(), createdAt } as SyncOp;
 }

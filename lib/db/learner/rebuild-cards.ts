@@ -5,25 +5,35 @@ import { allParsed, type Sql } from "../database";
 /** Bounds the logs held in memory, and lets the screen draw in between. */
 const WORDS_PER_REPLAY = 200;
 
-/** Replays the logs of these words. A word that is not saved loses its card, and is left out of the result. */
-export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promise<Map<string, Card>> {
-  if (wordIds.length === 0) return new Map();
-  const words = await sql.all<Pick<SavedWord, "id" | "lexemeId" | "createdAt"> & { reviews: string }>(
-    `SELECT word.row_id AS id, word.json ->> 'lexemeId' AS lexemeId, word.json ->> 'createdAt' AS createdAt,
+export interface RebuiltCard {
+  wordId: string;
+  /** Undefined when the word is not saved. */
+  card: Card | undefined;
+  /** Of the Card row that syncs. It is read here to spare each grade another query. */
+  updatedAt: string | undefined;
+}
+
+/** Replays the logs of these words. A word that is not saved loses its card. */
+export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promise<RebuiltCard[]> {
+  if (wordIds.length === 0) return [];
+  const words = await sql.all<
+    Pick<SavedWord, "id" | "createdAt"> & { lexemeId: string | null; reviews: string; updatedAt: string | null }
+  >(
+    `SELECT value AS id, word.json ->> 'lexemeId' AS lexemeId, word.json ->> 'createdAt' AS createdAt,
        (SELECT '[' || coalesce(group_concat(log.json), '') || ']' FROM synced_rows log
-        WHERE log.reviewed_word_id = word.row_id) AS reviews
-     FROM synced_rows word
-     WHERE table_name = 'SavedWord' AND row_id IN (SELECT value FROM json_each(?)) AND word.json IS NOT NULL`,
+        WHERE log.reviewed_word_id = value) AS reviews,
+       (SELECT updated_at FROM synced_rows WHERE table_name = 'Card' AND row_id = value) AS updatedAt
+     FROM json_each(?) LEFT JOIN synced_rows word ON word.table_name = 'SavedWord' AND word.row_id = value`,
     [JSON.stringify(wordIds)],
   );
-  const rebuilt = words.map((word) => ({ word, card: replayCard(word, JSON.parse(word.reviews) as Review[]) }));
-  const cards = new Map(rebuilt.map(({ word, card }) => [word.id, card]));
+  const saved = words.filter((word) => word.lexemeId !== null);
+  const cards = new Map(saved.map((word) => [word.id, replayCard(word, JSON.parse(word.reviews) as Review[])]));
 
   await sql.run(
     `REPLACE INTO cards
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> '$[3].state', value ->> '$[3].dueAt', value -> 3
      FROM json_each(?)`,
-    [JSON.stringify(rebuilt.map(({ word, card }) => [word.id, word.lexemeId, word.createdAt, card]))],
+    [JSON.stringify(saved.map((word) => [word.id, word.lexemeId, word.createdAt, cards.get(word.id)]))],
   );
   const unsaved = wordIds.filter((id) => !cards.has(id));
   if (unsaved.length > 0) {
@@ -31,7 +41,7 @@ export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promis
       JSON.stringify(unsaved),
     ]);
   }
-  return cards;
+  return words.map(({ id, updatedAt }) => ({ wordId: id, card: cards.get(id), updatedAt: updatedAt ?? undefined }));
 }
 
 /**
