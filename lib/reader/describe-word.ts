@@ -10,9 +10,9 @@ function agreement({ person, gender, number }: Pick<Grammar, "person" | "gender"
   ].filter((term) => term !== false);
 }
 
-/** Such as "past · 3rd person plural". Empty for a word that does not inflect. */
+/** Such as "past · 3rd person plural". Empty where there is nothing to say, or only "singular". */
 export function describeGrammar({ tense, construct, suffix, ...features }: Grammar = {}): string {
-  return [
+  const terms = [
     tense === undefined ? "" : t(`wordSheet.tenses.${tense}`),
     agreement(features).join(" "),
     construct ? t("wordSheet.construct") : "",
@@ -20,14 +20,15 @@ export function describeGrammar({ tense, construct, suffix, ...features }: Gramm
   ]
     .filter((term) => term !== "")
     .join(" · ");
+  return terms === t("wordSheet.numbers.sg") ? "" : terms;
 }
 
-/** Such as "noun, feminine" or "verb, pi'el". */
+/** Such as "noun, feminine" or "verb, binyan pi'el". */
 export function describeClass({ wordClass, pos, gender, binyan }: Entry): string {
   return [
     t(`wordSheet.wordClasses.${wordClass ?? pos}`),
     gender !== undefined && t(`wordSheet.genders.${gender}`),
-    binyan !== undefined && t(`wordSheet.binyanim.${binyan}`),
+    binyan !== undefined && t("wordSheet.binyan", { name: t(`wordSheet.binyanim.${binyan}`) }),
   ]
     .filter((term) => term !== false)
     .join(", ");

@@ -1,5 +1,5 @@
 import { lineOf } from "@/tests/support/line-of";
-import { clipFor, meaningOf, sentenceText, sourceSentenceOf } from "./occurrence";
+import { clipFor, inflectedMeaningOf, meaningOf, sentenceText, sourceSentenceOf } from "./occurrence";
 
 const school = { expressionId: "school", audioUrl: "/word.mp3" };
 const line = { ...lineOf("זֶה (בֵּית סֵפֶר) גָּדוֹל.", { 1: school, 2: school }), audioUrl: "/line.mp3" };
@@ -16,6 +16,16 @@ test("one sense is given only where publishing chose it", () => {
   const entry = { definitions: ["peace", "hello"] };
   expect(meaningOf({ token: { meaning: "hello" }, entry })).toBe("hello");
   expect(meaningOf({ token: {}, entry })).toBe("peace; hello");
+});
+
+test.each([
+  ["to go, to walk", "they went", "they went"],
+  ["person", "people", "people"],
+  ["hot, warm", "hot", undefined],
+  [undefined, "peace / hello", undefined],
+])("beside the meaning %s, the gloss %s adds %s", (meaning, gloss, added) => {
+  const token = { meaning, parts: [{ gloss: "and" }, { gloss }] };
+  expect(inflectedMeaningOf({ token, entry: { definitions: ["peace", "hello"] } })).toBe(added);
 });
 
 test("a saved word keeps its sentence, with the word or the whole expression marked", () => {

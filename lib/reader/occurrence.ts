@@ -30,6 +30,14 @@ export function meaningOf({ token, entry }: Lookup): string | undefined {
   return entry && (token.meaning ?? entry.definitions.join("; "));
 }
 
+/** Such as "they went" or "flowers". Undefined where the definition already reads that way. */
+export function inflectedMeaningOf(lookup: Lookup): string | undefined {
+  const gloss = lookup.token.parts?.at(-1)?.gloss;
+  const meaning = meaningOf(lookup);
+  if (gloss === undefined || meaning === undefined) return undefined;
+  return gloss.split(" / ").every((alternative) => meaning.includes(alternative)) ? undefined : gloss;
+}
+
 /** The neighbours that make up the word's expression, or the word alone. */
 export function expressionTokens({ line: { tokens }, token }: Occurrence): Token[] {
   if (token.expressionId === undefined) return [token];

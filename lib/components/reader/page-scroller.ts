@@ -32,6 +32,11 @@ export class PageScroller {
     else if (box.depth < 0) this.bring(view, 0, true);
   }
 
+  showWhole(key: string): void {
+    const view = this.rows.get(key);
+    if (view !== undefined) this.uncover(view, 0);
+  }
+
   /** Keeps a row on the screen with some of the next, and leaves the page still while it is. */
   follow(key: string, index: number): void {
     const view = this.rows.get(key);

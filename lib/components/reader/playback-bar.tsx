@@ -3,6 +3,7 @@ import { View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { AUDIO_RATES } from "@/domain/wire/learner";
+import { useLargeText } from "@/lib/hooks/use-large-text";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { useReaderSession, useReaderState } from "@/lib/reader/reader-session";
 import { changePreferences, usePreferences } from "@/lib/stores/preferences";
@@ -19,18 +20,19 @@ function PlayButtons() {
     paused: { icon: "play", label: t("reader.resume"), onPress: () => narrator.resume() },
     idle: { icon: "play", label: t("reader.playAll"), onPress: () => narrator.playFrom(0) },
   } as const;
+  const fromHere = { label: t("reader.fromHere"), onPress: () => narrator.playFrom(line) };
+  const largeText = useLargeText();
   const underWay = mode === "all" || mode === "paused";
   return (
     <>
       {underWay && <IconButton icon="stop" label={t("reader.stop")} onPress={() => narrator.stop()} />}
-      {!underWay && line > 0 && (
-        <Button
-          kind="tinted"
-          label={t("reader.fromHere")}
-          style={styles.wide}
-          onPress={() => narrator.playFrom(line)}
-        />
-      )}
+      {!underWay &&
+        line > 0 &&
+        (largeText ? (
+          <IconButton {...fromHere} icon="playFromHere" />
+        ) : (
+          <Button {...fromHere} kind="tinted" style={styles.wide} />
+        ))}
       <Button {...main[underWay ? mode : "idle"]} style={styles.wide} />
     </>
   );

@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { useAudioWhileFocused } from "@/lib/audio/use-audio-while-focused";
 import { lexemeIdsIn } from "@/lib/db/content/readings";
 import type { Reading } from "@/lib/db/content/records";
+import { useLargeText } from "@/lib/hooks/use-large-text";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { useWordStates } from "@/lib/hooks/use-word-states";
 import { createReaderSession, ReaderContext, useReaderSession, useReaderState } from "@/lib/reader/reader-session";
@@ -15,7 +16,7 @@ import { SentenceDialog } from "./sentence-dialog";
 import { TextPage } from "./text-page";
 import { ViewSwitches } from "./view-switches";
 
-const SHEET = { shareOfScreen: 0.5, leastHeight: 320 };
+const SHEET = { share: 0.5, shareWithLargeText: 0.62, leastHeight: 320 };
 
 function Underlines({ reading }: { reading: Reading }) {
   const { store } = useReaderSession();
@@ -38,7 +39,8 @@ export function Reader({ reading }: { reading: Reading }) {
   const learner = useLearner();
   const [session] = useState(() => createReaderSession(learner, reading));
   const [barHeight, setBarHeight] = useState(0);
-  const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * SHEET.shareOfScreen);
+  const share = useLargeText() ? SHEET.shareWithLargeText : SHEET.share;
+  const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * share);
   const { item, lines, images } = reading;
   useAudioWhileFocused();
 

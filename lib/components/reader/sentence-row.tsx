@@ -63,5 +63,5 @@ const useStyles = themedStyles((colors) => ({
   current: { backgroundColor: colors.page },
   icon: { marginLeft: -4 },
   texts: { flex: 1 },
-  translation: { paddingHorizontal: 4, paddingTop: 2, paddingBottom: 6, textAlign: "right" },
+  translation: { paddingHorizontal: 4, paddingBottom: 10, textAlign: "right" },
 }));

@@ -33,9 +33,12 @@ function useSteering(scroller: PageScroller, rows: Row[], covered: number) {
         else if (lastWord && now.translated === before.translated) moveFocusTo(lastWord);
       }),
       narrator.state.subscribe(({ mode, line }) => {
-        const index = mode === "all" ? rows.findIndex((row) => row.kind === "line" && row.index === line) : -1;
-        const row = rows[index];
-        if (row !== undefined) scroller.follow(row.key, index);
+        const index = rows.findIndex((row) => row.kind === "line" && row.index === line);
+        const key = rows[index]?.key;
+        if (key === undefined) return;
+        if (mode === "all") scroller.follow(key, index);
+        // By the next frame the line has its translation.
+        if (mode === "one") requestAnimationFrame(() => scroller.showWhole(key));
       }),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -47,6 +50,7 @@ export const TextPage = memo(function TextPage({ item, lines, images, covered }:
   const session = useReaderSession();
   const [scroller] = useState(() => new PageScroller());
   const rows = useMemo(() => rowsOf({ lines, images }), [lines, images]);
+  const { attachList, attachOrigin, attachViewport } = scroller;
   useSteering(scroller, rows, covered);
 
   const renderRow = useCallback(
@@ -62,14 +66,14 @@ export const TextPage = memo(function TextPage({ item, lines, images, covered }:
   );
 
   return (
-    <View ref={scroller.attachViewport} collapsable={false} style={styles.page}>
+    <View ref={attachViewport} collapsable={false} style={styles.page}>
       <FlatList
-        ref={scroller.attachList}
+        ref={attachList}
         testID="text"
         data={rows}
         renderItem={renderRow}
         {...{ strictMode: true }}
-        ListHeaderComponent={<View ref={scroller.attachOrigin} collapsable={false} />}
+        ListHeaderComponent={<View ref={attachOrigin} collapsable={false} />}
         initialNumToRender={firstScreenful(rows)}
         maxToRenderPerBatch={3}
         windowSize={9}

@@ -13,7 +13,7 @@ function ViewSwitch({ label, on, onPress }: { label: string; on: boolean; onPres
   const ink = on ? "primaryText" : "quietText";
   return (
     <Touchable role="switch" aria-checked={on} aria-label={label} onPress={onPress} style={styles.switch}>
-      <EnglishText variant="detail" color={ink} numberOfLines={1} style={styles.label}>
+      <EnglishText variant="detail" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </EnglishText>
       <Icon name={on ? "switchOn" : "switchOff"} size={34} color={colors[ink]} />
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.control,
     overflow: "hidden",
   },
-  label: { flexShrink: 1, fontWeight: "600" },
+  // As in the system's own bars, these stay small, or large text would cut them short.
+  label: { flexShrink: 1, fontSize: 14, fontWeight: "600" },
 });

@@ -23,6 +23,7 @@ const GLYPHS = {
   pause: "pause",
   stop: "stop",
   playSentence: "play-circle-outline",
+  playFromHere: "playlist-play",
   switchOn: "toggle-switch",
   switchOff: "toggle-switch-off-outline",
   save: "bookmark-plus-outline",

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Entry } from "@/lib/db/content/records";
 import { saveWord, unsaveWord, type WordToSave } from "@/lib/db/learner/saved-words";
+import { useLargeText } from "@/lib/hooks/use-large-text";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { showProblem } from "@/lib/toasts";
-import { Button } from "../ui/button";
+import { Button, IconButton } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 
 interface SaveButtonProps {
@@ -46,15 +47,17 @@ export function SaveButton({ entry, saved, alone = false, source }: SaveButtonPr
 
 export function ConjugationsLink({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   if (entry.pos !== "verb") return null;
-  return (
-    <Button
-      role="link"
-      kind="tinted"
-      label={t("wordSheet.conjugations")}
-      style={styles.wide}
-      onPress={() => router.navigate(`/conjugations/${encodeURIComponent(entry.id)}`)}
-    />
+  const link = {
+    role: "link",
+    label: t("wordSheet.conjugations"),
+    onPress: () => router.navigate(`/conjugations/${encodeURIComponent(entry.id)}`),
+  } as const;
+  return largeText ? (
+    <IconButton {...link} icon="conjugations" />
+  ) : (
+    <Button {...link} kind="tinted" style={styles.wide} />
   );
 }
 

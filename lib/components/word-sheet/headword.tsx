@@ -18,10 +18,12 @@ export function Headword({ hebrew, plain, translit, size, ref, children }: Headw
   const speakers = useDeferredValue(children, null);
   return (
     <View style={styles.row}>
-      <View ref={ref} accessible tabIndex={-1} style={styles.spellings}>
-        <HebrewText bold size={size} style={styles.shrinking}>
-          {hebrew}
-        </HebrewText>
+      <View style={styles.spellings}>
+        <View ref={ref} accessible accessibilityLanguage="he" tabIndex={-1} style={styles.word}>
+          <HebrewText bold size={size}>
+            {hebrew}
+          </HebrewText>
+        </View>
         {plain !== undefined && plain !== hebrew && <HebrewText size={20}>{plain}</HebrewText>}
         <EnglishText color="quietText" style={styles.shrinking}>
           {translit}
@@ -35,5 +37,6 @@ export function Headword({ hebrew, plain, translit, size, ref, children }: Headw
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -8 },
   spellings: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 12 },
+  word: { flexShrink: 1, outlineStyle: "solid", outlineWidth: 0 },
   shrinking: { flexShrink: 1 },
 });

@@ -1,10 +1,12 @@
 import { t } from "i18next";
 import type { Ref } from "react";
-import type { View } from "react-native";
+import { Text, type View } from "react-native";
 import { spelled } from "@/domain/nikud";
 import { useFocusOn } from "@/lib/hooks/use-focus-on";
-import { clipFor, meaningOf, type Lookup } from "@/lib/reader/occurrence";
+import { textSize } from "@/lib/platform/text-size";
+import { clipFor, inflectedMeaningOf, meaningOf, type Lookup } from "@/lib/reader/occurrence";
 import { usePreferences } from "@/lib/stores/preferences";
+import { themedStyles } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
 import { EnglishText } from "../ui/text";
 import { Headword } from "./headword";
@@ -31,7 +33,8 @@ export function OccurrenceLead({ lookup }: { lookup: Lookup }) {
 export function WrittenWord({ lookup, ref }: { lookup: Lookup; ref?: Ref<View> }) {
   const { token, entry, expression } = lookup;
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
-  const meaning = meaningOf(lookup);
+  const styles = useStyles();
+  const inflected = inflectedMeaningOf(lookup);
   return (
     <>
       <Headword
@@ -43,9 +46,16 @@ export function WrittenWord({ lookup, ref }: { lookup: Lookup; ref?: Ref<View> }
       >
         <WordSpeakers url={token.audioUrl ?? clipFor(lookup)} />
       </Headword>
-      <EnglishText testID="meaning" variant={expression ? "strong" : "title"} color={entry ? "text" : "quietText"}>
-        {meaning ?? t("wordSheet.noDefinition")}
+      <EnglishText variant={expression ? "strong" : "title"} color={entry ? "text" : "quietText"}>
+        {inflected !== undefined && `${inflected}\u2002`}
+        <Text testID="meaning" style={inflected !== undefined && styles.beside}>
+          {meaningOf(lookup) ?? t("wordSheet.noDefinition")}
+        </Text>
       </EnglishText>
     </>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  beside: { fontSize: textSize(16), fontWeight: "400", color: colors.quietText },
+}));

@@ -4,7 +4,7 @@ import { useIsPlayable } from "@/lib/audio/player";
 import type { Entry } from "@/lib/db/content/records";
 import type { WordStates } from "@/lib/hooks/use-word-states";
 import { describeGrammar } from "@/lib/reader/describe-word";
-import { clipFor, meaningOf, sourceSentenceOf, type Lookup } from "@/lib/reader/occurrence";
+import { clipFor, sourceSentenceOf, type Lookup } from "@/lib/reader/occurrence";
 import { themedStyles, TOUCH_TARGET } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
 import { EnglishText } from "../ui/text";
@@ -52,8 +52,6 @@ function Explanation({ lookup, states, onOpenSentence }: ExplanationProps) {
   const { parts = [] } = token;
   const playable = useIsPlayable(clipFor(lookup));
   const grammar = describeGrammar(token.grammar);
-  const partsSayMore =
-    parts.length > 1 || parts.some(({ gloss }) => gloss.replaceAll(" / ", "; ") !== meaningOf(lookup));
   const isLemma = token.surfaceNikud === entry?.lemmaNikud && (token.translit ?? entry.translit) === entry.translit;
   const otherSenses = token.meaning === undefined ? [] : entry?.definitions.filter((sense) => sense !== token.meaning);
 
@@ -75,7 +73,7 @@ function Explanation({ lookup, states, onOpenSentence }: ExplanationProps) {
           {t("audio.unavailable")}
         </EnglishText>
       )}
-      {partsSayMore && <WordParts parts={parts} />}
+      {parts.length > 1 && <WordParts parts={parts} />}
       {grammar !== "" && (
         <EnglishText variant="detail" color="quietText">
           {grammar}

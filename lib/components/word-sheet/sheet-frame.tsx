@@ -153,6 +153,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.dialog,
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     boxShadow: `0 -2px 12px ${colors.ripple}`,
   },
   handle: {
@@ -166,7 +169,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1 },
   body: { paddingHorizontal: 16, paddingBottom: 12 },
   rest: { paddingTop: 6, gap: 6 },
-  unseen: { opacity: 0, pointerEvents: "none" },
+  unseen: { display: "none" },
   untouchable: { pointerEvents: "none" },
   dock: {
     flexDirection: "row",
@@ -177,5 +180,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
 }));

@@ -9,7 +9,7 @@ export function WordParts({ parts }: { parts: readonly WordPart[] }) {
   return (
     <View style={styles.parts}>
       {parts.map(({ text, gloss }, index) => (
-        <View key={index} accessible style={[styles.part, index === parts.length - 1 && styles.stem]}>
+        <View key={index} style={[styles.part, index === parts.length - 1 && styles.stem]}>
           <HebrewText size={20}>{text}</HebrewText>
           <EnglishText variant="detail" style={styles.gloss}>
             {gloss}
