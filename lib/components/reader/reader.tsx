@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useAudioWhileFocused } from "@/lib/audio/use-audio-while-focused";
-import { lexemeIdsIn } from "@/lib/db/content/readings";
 import type { Reading } from "@/lib/db/content/records";
 import { useLargeText } from "@/lib/hooks/use-large-text";
 import { useLearner } from "@/lib/hooks/use-learner";
@@ -18,9 +17,9 @@ import { ViewSwitches } from "./view-switches";
 
 const SHEET = { share: 0.5, shareWithLargeText: 0.62, leastHeight: 320 };
 
-function Underlines({ reading }: { reading: Reading }) {
+function Underlines({ entries }: Pick<Reading, "entries">) {
   const { store } = useReaderSession();
-  const wordStates = useWordStates(useMemo(() => lexemeIdsIn(reading), [reading]));
+  const wordStates = useWordStates(useMemo(() => [...entries.keys()], [entries]));
   useEffect(() => store.setState({ wordStates }), [store, wordStates]);
   return null;
 }
@@ -41,7 +40,7 @@ export function Reader({ reading }: { reading: Reading }) {
   const [barHeight, setBarHeight] = useState(0);
   const share = useLargeText() ? SHEET.shareWithLargeText : SHEET.share;
   const sheetHeight = Math.max(SHEET.leastHeight, useWindowDimensions().height * share);
-  const { item, lines, images } = reading;
+  const { item, lines, images, entries } = reading;
   useAudioWhileFocused();
 
   return (
@@ -59,7 +58,7 @@ export function Reader({ reading }: { reading: Reading }) {
         <PlaybackBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)} />
         <TappedWordSheet height={sheetHeight} />
         <SentenceDialog />
-        <Underlines reading={reading} />
+        <Underlines entries={entries} />
       </Screen>
     </ReaderContext>
   );
