@@ -115,8 +115,7 @@ function requireVerbColumns(cells: z.output<typeof cellsSchema>, context: z.Refi
   }
 }
 
-/** From a row's filled cells, by column name. */
-export const rowSchema = cellsSchema
+const entrySchema = cellsSchema
   .superRefine(requireVerbColumns)
   .transform(({ "plural construct": pluralConstruct, stress, exceptions: pairs, ...cells }): DictionaryEntry => ({
     ...cells,
@@ -125,5 +124,8 @@ export const rowSchema = cellsSchema
     exceptions: new Map(pairs.filter(([key]) => key !== VARIANT)),
     variants: pairs.filter(([key]) => key === VARIANT).flatMap(([, forms]) => forms.split(",")),
   }));
+
+/** From a row's filled cells, by column name. Compiled, since every command reads thousands of rows. */
+export const rowSchema = z.compile(entrySchema, { strict: true });
 
 export const cleanCell = (cell: string): string => cleanHebrew(cell).replace(/\s+/g, " ").trim();

@@ -24,6 +24,13 @@ test.each([
   ["to speak", { ...present("m", "pl"), construct: true }, "those who speak"],
   ["to come and go", past("1s"), "to come and go"],
   ["to finally arrive", past("1s"), "to finally arrive"],
+  ["to write", { person: "-", gender: "f", number: "sg" }, "written"],
+  ["to cut off", { person: "-", gender: "m", number: "pl" }, "cut off"],
+  ["to run", { gender: "m", number: "sg" }, "to run"],
+  ["to see", { tense: "infinitive", suffix: PRONOUNS["3ms"] }, "to see him"],
+  ["to come", { tense: "infinitive", suffix: PRONOUNS["3ms"] }, "to come"],
+  ["to sit", { tense: "infinitive", construct: true, suffix: PRONOUNS["3ms"] }, "his sitting"],
+  ["to bring in", { tense: "imperative", ...PRONOUNS["2fs"], suffix: PRONOUNS["1s"] }, "bring me in!"],
   ["to pay attention", {}, "to pay attention"],
 ])("the verb %s as %j", (definition, grammar, expected) => {
   expect(glossForm(entryOf("verb"), definition, grammar)).toBe(expected);

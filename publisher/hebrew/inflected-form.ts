@@ -9,4 +9,9 @@ export interface InflectedForm {
   grammar: Grammar;
   /** Rare in a text: a variant, a pausal or a literary form. */
   secondary?: boolean;
+  /** A noun whose construct is written the same, as that of רֹאשׁ is. */
+  mayBeConstruct?: boolean;
 }
+
+/** Grammar has no voice, so a passive participle is told by having the present's "no person", but no tense. */
+export const isPassiveParticiple = ({ tense, person }: Grammar): boolean => tense === undefined && person === "-";

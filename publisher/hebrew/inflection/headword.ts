@@ -5,6 +5,7 @@ import type { InflectedForm } from "../inflected-form";
 import { KAMATZ, SEGOL } from "../letters";
 import { NONE } from "./cells";
 import { inheritKamatzKatan, markKamatzKatan } from "./kamatz-katan";
+import { stemBeforeEi } from "./nominal-endings";
 import { at, lastVowel, readStem } from "./stem";
 import { countFullVowels, endsInHelpingVowel, stressFromTranslit, stressKeptFrom } from "./stress";
 
@@ -51,6 +52,8 @@ export class Headword {
     if (nikud === this.nikud) return this.stress;
     const lastWord = (words: string) => words.split(/[ ־]/).at(-1) ?? words;
     if (lastWord(nikud) === lastWord(this.nikud)) return this.stress;
+    // מִילְיוֹנִים keeps the stress of מִילְיוֹן, but its construct is milyonéi.
+    if (this.stress === 0 && stemBeforeEi(nikud)) return 0;
     if (this.keepsStress && !LOAN_PLURAL_WITH_HEBREW_STRESS.test(nikud)) {
       return stressKeptFrom(lastWord(this.nikud), this.stress, lastWord(nikud));
     }

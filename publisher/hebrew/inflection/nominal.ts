@@ -24,8 +24,9 @@ function regularPluralConstruct(plural: string): string {
 
 /** A construct is a form of its own only where it is written differently. */
 function withConstruct(word: Headword, absolute: string, construct: string, grammar: Grammar): InflectedForm[] {
-  const forms = [word.form(absolute, grammar)];
-  return construct === absolute ? forms : [...forms, word.form(construct, { ...grammar, construct: true })];
+  const form = word.form(absolute, grammar);
+  if (construct !== absolute) return [form, word.form(construct, { ...grammar, construct: true })];
+  return [word.entry.pos === "noun" ? { ...form, mayBeConstruct: true } : form];
 }
 
 function femininePlural(word: Headword, feminine: string, plural: string | undefined): string | undefined {

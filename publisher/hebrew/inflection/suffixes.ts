@@ -8,7 +8,7 @@ import { at, attacher, lastVowel, shvaFor, type Stem, withLastVowel, withoutHata
 export type Series = Partial<Record<PronounKey, Spellings>>;
 
 /** Before ־ְךָ a hataf or a lost vowel comes back in full: נַעַרְךָ, שׁוֹמֶרְךָ, שִׁמְךָ. */
-function beforeShva(stem: Stem, hasLostTsere: boolean): Stem {
+export function beforeShva(stem: Stem, hasLostTsere: boolean): Stem {
   const isReduced = lastVowel(stem) === SHVA || isHataf(lastVowel(stem));
   if (isReduced && stem.length === 2) return withLastVowel(stem, HIRIK);
   if (isReduced && hasLostTsere) return withLastVowel(stem, shvaFor(at(stem, -1)) === SHVA ? SEGOL : PATAH);

@@ -37,6 +37,8 @@ const isObjectMarker = (reading: Reading) =>
 /** The אוֹתוֹ that means "the same", and not "him". */
 const isSame = (reading: Reading) => posOf(reading) === "pronoun" && /^אות[והםן]$/.test(plainOf(reading));
 
+const isPrefixedAdverb = (reading: Reading) => posOf(reading) === "adverb" && /^[בכלמ].../.test(plainOf(reading));
+
 /** Whether a conjunction or preposition is attached, which starts a new phrase. */
 const opensPhrase = ({ prefixes }: Reading) =>
   prefixes.and || prefixes.clause !== undefined || prefixes.preposition !== undefined;
@@ -81,7 +83,9 @@ function afterNoun(noun: Reading, next: Reading): number {
     return !agrees ? 1.6 : isDefinite(noun) ? -0.7 : 0.3;
   }
   if (posOf(next) === "pronoun" && next.prefixes.article) return noun.prefixes.article ? -2 : 1;
-  return posOf(next) === "noun" && posOf(noun) === "noun" ? 1.8 : 0;
+  if (posOf(next) !== "noun" || posOf(noun) !== "noun") return 0;
+  const mayGovern = noun.shape.form.mayBeConstruct === true && !noun.prefixes.article;
+  return !mayGovern ? 1.8 : isDefinite(next) ? -0.8 : 0.6;
 }
 
 function afterVerb(verb: Reading, next: Reading): number {
@@ -123,6 +127,8 @@ function afterWord(word: Reading, next: Reading): number {
     case "adjective":
       return isObjectMarker(next) ? 1 : posOf(next) === "noun" && !opensPhrase(next) ? 1 : 0;
     default:
+      // מֵרֹאשׁ is "in advance", but before הָעֵץ it is more likely "from the top of".
+      if (isPrefixedAdverb(word) && posOf(next) === "noun" && !opensPhrase(next)) return 1.5;
       if (["לא", "אשר", "אל"].includes(plainOf(word))) return isPlainVerb ? -1.6 : posOf(next) === "noun" ? 1 : 0;
       return posOf(next) === "adjective" && next.prefixes.article ? 1.5 : 0;
   }
@@ -132,6 +138,8 @@ export function contextCost(word: Neighbour, next: Neighbour): number {
   if (typeof word === "string") {
     if (typeof next === "string" || word === "unknown") return 0;
     if (word === "digits") return posOf(next) === "noun" && !opensPhrase(next) ? -0.7 : 0;
+    // A command nearly always opens its clause.
+    if (grammarOf(next).tense === "imperative") return -2;
     return posOf(next) === "adjective" ? 1.2 : 0;
   }
   const grammar = grammarOf(word);
@@ -145,11 +153,12 @@ export function contextCost(word: Neighbour, next: Neighbour): number {
     grammar.construct === true ||
     (["כל", "כול"].includes(plainOf(word)) && !word.prefixes.article);
   if (isSame(word)) return wantsNounPhrase(next);
+  if (posOf(word) === "particle" && plainOf(word) === "שום") return wantsNounPhrase(next);
   if (governs && !grammar.suffix) {
     const opensClause = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.clause === "ש";
     const takesLamed = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.preposition === "ל";
     return opensClause || takesLamed ? 1 : wantsNounPhrase(next);
   }
-  if (typeof next === "string") return next === "edge" && isFinite(grammar) ? 0.7 : 0;
+  if (typeof next === "string") return next === "edge" && isFinite(grammar) && grammar.tense !== "imperative" ? 0.7 : 0;
   return afterWord(word, next);
 }

@@ -72,7 +72,9 @@ export function asWritten(part: Part, word: TypedWord): Reading[] {
     if (prior === Infinity || fitCost({ ...stem, letters }, part.shape) > LOOSEST_FIT) return [];
     const { letters: prefixLetters, cost } = fitPrefixes(prefixes, word, part.shape);
     if (cost >= SLIP) return [];
-    return [{ shape: part.shape, prefixes, prefixLetters, cost: prior + cost, slips: 0, pausal: false }];
+    return [
+      { shape: part.shape, prefixes, prefixLetters, cost: prior + cost, slips: 0, pausal: false, tentative: false },
+    ];
   });
 }
 

@@ -1,7 +1,7 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import { WORD_BREAK } from "../words/tokenize";
+import { append, skeletonOf } from "./entry-index";
 import { asWritten, partsOf, readingsIn, wordsOf, type Part, type Slot } from "./expression-parts";
-import { append, skeletonOf } from "./lexicon";
 import type { Reading } from "./readings";
 
 export interface Match {

@@ -113,7 +113,7 @@ describe("prefixes", () => {
     ["לִסְפָרִים", "book", "lisfarím", "לספרים", ["to"]],
     ["בִּירוּשָׁלַיִם", "jerusalem", "birushaláyim", "בירושלים", ["in"]],
     ["הַוַּעֲדָה", "committee", "hava'adá", "הוועדה", ["the"]],
-    ["הֲכָתַבְתָּ", "write", "hakhatávta", "הכתבת", ["(asks a question)"]],
+    ["הֲכָתַבְתָּ?", "write", "hakhatávta", "הכתבת", ["(asks a question)"]],
     ["הָאָרֶץ", "land", "ha'árets", "הארץ", ["the"]],
     ["הארץ", "land", "ha'árets", "הארץ", ["the"]],
   ])("%s", (word, id, translit, plain, glosses) => {

@@ -1,16 +1,18 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { AnalyzedWord } from "../analysis";
+import { rareVerbForms } from "../inflection/rare-verb-forms";
 import { GERSHAYIM } from "../letters";
 import { transliterate } from "../sounds";
 import { fullSpelling } from "../spelling";
 import { tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
 import { rankCandidates } from "./candidates";
+import { withDoubts } from "./doubts";
 import type { Slot } from "./expression-parts";
 import { createExpressionFinder } from "./expressions";
 import { weighInContext, type Option } from "./lattice";
 import { createLexicon } from "./lexicon";
 import { findPrefixEntries, readLonePrefix } from "./lone-prefix";
-import { bestFitting, findReadings, parseTyped } from "./readings";
+import { bestFitting, findReadings, parseTyped, withRareReadings } from "./readings";
 import { writeReading } from "./write-reading";
 
 export interface Analyzer {
@@ -68,18 +70,21 @@ function settle(slot: WordInClause, options: readonly Option[], probabilities: r
   const weighed = options.flatMap(({ value }, at) =>
     typeof value === "string"
       ? []
-      : [{ candidate: writeReading(value, word.surface, typed), probability: probabilities[at] ?? 0 }],
+      : [{ candidate: writeReading(value, word.surface, typed), probability: probabilities[at] ?? 0, reading: value }],
   );
   const { candidates, confidence } = rankCandidates(weighed);
   const [best] = candidates;
   const isContradicted = (readings[0]?.slips ?? 0) > 0;
   if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
-  const sure = confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD);
+  const isTentative = weighed.every(({ candidate, reading }) => reading.tentative || candidate.entry !== best.entry);
+  const sure = !isTentative && confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD);
   return { ...word, plain: best.plain, translit: best.translit, candidates, sure, expression };
 }
 
 export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
   const lexicon = createLexicon(entries);
+  const verbs = entries.filter(({ pos }) => pos === "verb");
+  const rareForms = createLexicon(verbs, rareVerbForms);
   const findExpression = createExpressionFinder(entries);
   const prefixEntries = findPrefixEntries(entries);
   const known = new Map<string, Slot>();
@@ -88,7 +93,7 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     let slot = known.get(word.surface);
     if (!slot) {
       const typed = parseTyped(word.script === "hebrew" ? withHebrewPunctuation(word.surface) : "");
-      slot = { typed, readings: findReadings(typed, lexicon) };
+      slot = { typed, readings: withRareReadings(typed, findReadings(typed, lexicon), rareForms) };
       known.set(word.surface, slot);
     }
     return { word, typed: slot.typed, readings: bestFitting(slot.readings, isBeforePause) };
@@ -120,5 +125,5 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     });
   }
 
-  return { analyze: (sentence) => splitAtPauses(tokenize(sentence)).flatMap(analyzeClause) };
+  return { analyze: (sentence) => withDoubts(splitAtPauses(tokenize(sentence)).flatMap(analyzeClause)) };
 }

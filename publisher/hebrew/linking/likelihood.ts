@@ -1,6 +1,6 @@
 import type { Grammar, WordClass } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../../dictionary/entry";
-import type { InflectedForm } from "../inflected-form";
+import { isPassiveParticiple, type InflectedForm } from "../inflected-form";
 import type { Prefixes } from "./prefixes";
 
 // Every number here is a cost: the natural logarithm of how rare something is in news and everyday writing.
@@ -8,7 +8,7 @@ import type { Prefixes } from "./prefixes";
 const BY_FREQUENCY = [7, 8.4, 9.6, 10.8, 12];
 const CLOSED_CLASSES: WordClass[] = ["preposition", "pronoun", "conjunction", "particle"];
 
-export const isParticiple = ({ tense }: Grammar): boolean => tense === "present";
+export const isParticiple = (grammar: Grammar): boolean => grammar.tense === "present" || isPassiveParticiple(grammar);
 export const isFinite = ({ tense }: Grammar): boolean =>
   tense === "past" || tense === "future" || tense === "imperative";
 
@@ -35,10 +35,16 @@ function suffixCost({ person, gender, number }: NonNullable<Grammar["suffix"]>):
   return (person === "3" ? 0 : person === "1" ? 1.2 : 2.7) + (gender === "f" ? (number === "pl" ? 2 : 0.6) : 0);
 }
 
-export function formCost({ pos }: DictionaryEntry, { grammar, secondary }: InflectedForm): number {
+export function formCost({ pos, binyan }: DictionaryEntry, { grammar, secondary }: InflectedForm): number {
   const { suffix, construct, gender, number } = grammar;
   let cost = secondary ? 2 : 0;
-  if (grammar.tense !== undefined) return cost + verbCost(grammar) + (suffix ? 5 : 0) + (construct ? 3.5 : 0);
+  if (isPassiveParticiple(grammar)) return 5;
+  if (grammar.tense !== undefined) {
+    const objectCost = suffix ? suffixCost(suffix) + (isFinite(grammar) ? 6 : 4) : 0;
+    // Speech says תִּתְקַשֵּׁר, so הִתְקַשֵּׁר is hardly ever a command.
+    if (binyan === "hitpael" && grammar.tense === "imperative" && number === "sg") cost += 3;
+    return cost + verbCost(grammar) + objectCost + (construct ? 3.5 : 0);
+  }
   if (suffix) cost += suffixCost(suffix) + (pos === "noun" ? 3.8 : 2);
   if (pos === "noun") return cost + 0.5 + (construct && !suffix ? 0.8 : 0) + (number === "sg" ? 0 : 0.7);
   if (pos === "adjective")
@@ -78,6 +84,7 @@ function articleCost({ pos }: DictionaryEntry, grammar: Grammar): number {
 function prepositionCost({ pos }: DictionaryEntry, grammar: Grammar, prefixes: Prefixes): number {
   if (prefixes.about) return pos === "number" ? 3 : pos === "noun" ? 8 : NEVER;
   const isFrom = prefixes.preposition === "מ";
+  if (grammar.tense === "infinitive" && grammar.construct) return prefixes.preposition === "ל" ? NEVER : -1.5;
   if (grammar.tense === "infinitive") return isFrom ? 4 : NEVER;
   if (pos === "verb") return isParticiple(grammar) ? 4.5 : NEVER;
   if (isFrom && (pos === "adverb" || pos === "preposition")) return 2;
@@ -95,6 +102,8 @@ export function prefixCost(entry: DictionaryEntry, grammar: Grammar, prefixes: P
     const opensClause = entry.pos === "verb" ? grammar.tense !== "infinitive" : entry.pos === "pronoun";
     cost += CLAUSE_COST[clause] + (opensClause ? -1.5 : entry.pos === "noun" && !article && !preposition ? 1 : 0);
   }
+  const isBareInfinitive = grammar.tense === "infinitive" && grammar.construct === true && !grammar.suffix;
+  if (isBareInfinitive && preposition === undefined) cost += 5;
   if (preposition !== undefined) cost += PREPOSITION_COST[preposition] + prepositionCost(entry, grammar, prefixes);
   return article ? cost + articleCost(entry, grammar) : cost;
 }

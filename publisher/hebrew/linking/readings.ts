@@ -1,4 +1,5 @@
 import { stripNikud } from "@/domain/nikud";
+import { isPassiveParticiple } from "../inflected-form";
 import {
   GERESH,
   KAMATZ,
@@ -26,6 +27,8 @@ export interface Reading {
   /** How many contradictions the typed nikud holds: 0 for a word that was typed right. */
   slips: number;
   pausal: boolean;
+  /** Never sure: a form that the verb may not have, or nikud that fits only with several allowances. */
+  tentative: boolean;
 }
 
 export interface TypedWord {
@@ -38,6 +41,7 @@ export interface TypedWord {
 const LONGEST_WORD = 40;
 const PAUSE_COST = 3;
 const UNPROVEN_COST = 3;
+const SEVERAL_ALLOWANCES = 6;
 
 export function parseTyped(word: string): TypedWord {
   const letters = parseLetters(word);
@@ -121,11 +125,25 @@ export function findReadings(word: TypedWord, lexicon: Lexicon): Reading[] {
         const fit = stemCost + prefixFit;
         if (fit >= WORST_FIT) continue;
         const slips = Math.floor(fit / SLIP);
-        readings.push({ shape, prefixes, prefixLetters, cost: prior + (fit % SLIP), slips, pausal });
+        const tentative = word.fullyPointed && entry.frequency > 1 && fit >= SEVERAL_ALLOWANCES;
+        readings.push({ shape, prefixes, prefixLetters, cost: prior + (fit % SLIP), slips, pausal, tentative });
       }
     }
   }
   return readings.sort((a, b) => a.cost - b.cost);
+}
+
+/** Only a rare word with a prefix or suffix besides is unlikely enough to look further. */
+const isLikely = ({ shape, cost }: Reading): boolean => shape.entry.frequency <= 3 || cost < 15;
+
+/** Looks among the verbs' rare forms when the word is nothing likelier. An adjective's own entry outranks a participle. */
+export function withRareReadings(word: TypedWord, readings: Reading[], rareForms: Lexicon): Reading[] {
+  const fitting = readings.filter(({ slips, pausal }) => slips === 0 && !pausal);
+  if (fitting.some(isLikely)) return readings;
+  const rare = findReadings(word, rareForms).filter(
+    ({ slips, shape }) => slips === 0 && (fitting.length === 0 || !isPassiveParticiple(shape.form.grammar)),
+  );
+  return [...readings, ...rare.map((reading) => ({ ...reading, tentative: true }))].sort((a, b) => a.cost - b.cost);
 }
 
 /** The readings that the nikud contradicts least. Pausal vowels are right only before a pause. */

@@ -7,6 +7,7 @@ import { soundsByRule } from "../sounds/rules";
 import type { Pronunciation } from "../sounds/sound";
 import { spellFormUnits } from "../spelling/form-spelling";
 import { parseUnits, type Unit } from "../words/units";
+import { isFinite } from "./likelihood";
 
 /** A form of an entry, unit by unit: how it is pointed, said and spelled in full. */
 export interface Shape extends Pronunciation {
@@ -45,10 +46,10 @@ export function shapeAfterArticle(shape: Shape): Shape | undefined {
 
 /** What a form may become at the end of a line of verse: אָרֶץ for אֶרֶץ, יִזְרָחוּ for יִזְרְחוּ. */
 export function pausalShapes(shape: Shape): Shape[] {
-  const { units, stress, entry } = shape;
+  const { units, stress, form } = shape;
   const stressed = units[stress]?.vowel;
   if (stressed === PATAH || stressed === SEGOL) return [withStressedVowel(shape, stress, KAMATZ)];
   const reduced = units[stress - 1]?.vowel ?? "";
-  if (entry.pos !== "verb" || stress < 2 || (reduced !== SHVA && !isHataf(reduced))) return [];
+  if (!isFinite(form.grammar) || stress < 2 || (reduced !== SHVA && !isHataf(reduced))) return [];
   return [KAMATZ, TSERE, HOLAM].map((vowel) => withStressedVowel(shape, stress - 1, vowel));
 }

@@ -12,14 +12,15 @@ import { SHURUK, doublesNext, toLetter, type PrefixLetter } from "./pointed-pref
 import type { Reading, TypedWord } from "./readings";
 import type { Shape } from "./shape";
 
-const PREPOSITIONS: Record<string, string> = { ב: "in", כ: "like", ל: "to" };
+export const QUESTION = "(asks a question)";
+const PREPOSITIONS: Record<string, string> = { ב: "in", כ: "like, as", ל: "to" };
 
 function glossOf({ role, char }: PrefixLetter, shape: Shape | undefined): string {
   const preposition = char === "כ" && shape?.entry.pos === "number" ? "about" : (PREPOSITIONS[char] ?? "");
   if (role === "preposition") return preposition;
   if (role === "inThe") return `${preposition} the`;
-  if (role === "article") return shape?.entry.pos === "verb" ? "that, who" : "the";
-  return role === "question" ? "(asks a question)" : role;
+  if (role === "article") return shape?.form.grammar.tense === "present" ? "that, who" : "the";
+  return role === "question" ? QUESTION : role;
 }
 
 /** The letters of כְּשֶׁ make one part. */
@@ -68,18 +69,25 @@ function afterPrefix(shape: Shape, last: PrefixLetter, typed: Letter | undefined
   return { unit, sound: { consonant, vowel: isSilent ? "" : firstSound.vowel } };
 }
 
+function holdsInOrder(word: string, letters: string): boolean {
+  let found = 0;
+  for (const char of word) if (char === letters.charAt(found)) found++;
+  return found === letters.length;
+}
+
+/** The standard spelling, unless the publisher typed a vowel letter that it lacks. */
 function spell({ shape, prefixes }: Reading, surface: string, word: TypedWord): string {
   const typed = stripNikud(surface);
   const typedStem = withHebrewPunctuation(typed).slice(prefixes.letters.length);
-  const pointed = shape.units.map(pointedLetters).join("");
-  const addsLetters = typedStem.length > pointed.length;
-  if (!word.vowelled || addsLetters || shape.entry.reading !== undefined || typedStem.includes("״")) return typed;
+  if (!word.vowelled || shape.entry.reading !== undefined || typedStem.includes("״")) return typed;
   const [first] = shape.units;
   const isConsonantVav = first?.char === "ו" && first.vowel !== HOLAM && first.vowel !== KUBUTZ;
   const stem = isLemma(shape.entry, shape.form) ? shape.entry.plain : shape.spelling.join("");
   const doubled = isConsonantVav && !/^ו?$/.test(prefixes.letters) && !stem.startsWith("וו") ? "ו" : "";
   const standard = prefixes.letters + doubled + stem;
-  return standard === withHebrewPunctuation(typed) ? typed : standard;
+  const addsLetters = typedStem.length > shape.units.map(pointedLetters).join("").length;
+  const keepsTyped = addsLetters && !holdsInOrder(stem, typedStem);
+  return keepsTyped || standard === withHebrewPunctuation(typed) ? typed : standard;
 }
 
 /** יַעֲזֹר and יַעְזֹר are both right, and each is said as it was typed. */
@@ -113,7 +121,7 @@ export function writeReading(reading: Reading, surface: string, word: TypedWord)
     translit: joinSounds(
       sayPrefixes(prefixLetters),
       shape.saidAs ?? writeSounds({ sounds, stress: shape.stress }),
-      changed.sound?.consonant === "" && changed.sound.vowel === "",
+      isLetterByLetter && changed.sound?.consonant === "" && changed.sound.vowel === "",
     ),
     grammar: shape.form.grammar,
     prefixes,

@@ -11,11 +11,11 @@ const RULES = {
   "furtive patah": "רוּחַ rúakh, שָׁבוּעַ shavúa, גָּבוֹהַּ gavóa",
   shva: "כְּפָר kfar, יְלָדִים yeladím, תְּאֵנָה te'ená, יִכְתְּבוּ yikhtevú, דִּבְּרוּ dibrú, סוֹלְלָה solelá, הַמְּדִינָה hamediná, הַמְלָצָה hamlatsá, מַעְגָּל ma'agál, בְּגַרְמוּשׁ begarmúsh",
   "kamatz katan":
-    "חָכְמָה khokhmá, תָּכְנִית tokhnít, צָהֳרַיִם tsohoráyim, וּבְכָל uvekhól, שָׁמְרָה shamrá, שָׁמְרוּ shamrú, הָרְחוֹב harkhóv",
+    "חָכְמָה khokhmá, תָּכְנִית tokhnít, צָהֳרַיִם tsohoráyim, וּבְכָל uvekhól, שָׁמְרָה shamrá, שָׁמְרוּ shamrú, הָרְחוֹב harkhóv, מִכָּל mikól, מְכָל mekhál",
   "loan words":
-    "דֵּמוֹקְרַטְיָה demokrátya, אֵנֶרְגְּיָה enérgya, פּוֹלִיטִיקָה polítika, בָּנָנָה banána, לִיטֶר líter, קַקְטוּס káktus, גְּלוֹבָּלִי globáli, ג׳ִירָפָה jiráfa, צִ'יפְּס chips, זָ׳קֵט zhakét",
+    "דֵּמוֹקְרַטְיָה demokrátya, אֵנֶרְגְּיָה enérgya, פּוֹלִיטִיקָה polítika, בָּנָנָה banána, לִיטֶר líter, קַקְטוּס káktus, גְּלוֹבָּלִי globáli, ג׳ִירָפָה jiráfa, צִ'יפְּס chips, זָ׳קֵט zhakét, מַנְדָּרִינִית mandarínit, טְרַקְטוֹר tráktor, לוֹבְּסְטֶר lóbster, מוֹנְדְּיָאל mondyál",
   "nikud over full spelling": "סִיפּוּר sipúr, תִּקְוָוה tikvá, בִּנְיָין binyán, תָּוכְנִית tokhnít, מִצְווֹת mitsvót",
-  "sounds that would merge": "הִזְהִיר hiz'hír, מִצְהָר mits'hár, תְּשׁוּבָה t'shuvá",
+  "sounds that would merge": "הִזְהִיר hiz'hír, מִצְהָר mits'hár, תְּשׁוּבָה tshuvá, הִתְסִיס hit'sís",
 };
 
 describe.each(Object.entries(RULES))("%s", (_, pairs) => {

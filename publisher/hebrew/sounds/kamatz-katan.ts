@@ -1,7 +1,7 @@
 import { HATAF_KAMATZ, HIRIK, KAMATZ, KAMATZ_KATAN, KUBUTZ, SHVA, TSERE } from "../letters";
 import { writeUnits, type Unit } from "../words/units";
 
-const ALL = /^(?:[ובלכמשה]\p{M}*)*כ\u05B8\u05BC?ל$/u;
+const ALL = /^(?:[ובלכשה]\p{M}*|מ[\u05B4\u05B5]\p{M}*)*כ\u05B8\u05BC?ל$/u;
 
 /** שָׁמְרָה and שָׁמְרוּ keep their a, though they are pointed like חָכְמָה. */
 function looksLikePastVerb(units: readonly Unit[], at: number): boolean {

@@ -17,7 +17,7 @@ export const ACUTE = "\u0301";
 
 /** Two sounds that would be read as sh, kh, zh or ts. */
 const wouldMerge = (left: string, right: string): boolean =>
-  (right.startsWith("h") && /[skz]$/.test(left)) || (right.startsWith("s") && left.endsWith("t"));
+  (right.startsWith("h") && /[skz]$/.test(left)) || (/^s(?!h)/.test(right) && left.endsWith("t"));
 
 export function writeSounds({ sounds, stress }: Pronunciation): string {
   const hasSeveralSyllables = sounds.filter(({ vowel }) => vowel !== "").length > 1;

@@ -49,6 +49,10 @@ const FOREIGN = anyOf(
   "^(?![הותמניש])(?!.*[חע])(?=.*[טסקג])(?!.*iי\\*)(?:C[aAeEiou]י?(?:C:)?){3}C[aAeEiou]",
   "^(?![הותמניש])(?!.*[חע])(?!.*iי\\*)C[ou]C:C[aAeEiou]י?(?:C:)?C[aAeEiou]",
   "(?:C[aAeEiou]י?.*){2}iיקAה$",
+  // Hebrew would shorten the kamatz of מַנְדָּרִינִית, and break the clusters of לוֹבְּסְטֶר and מוֹנְדְּיָאל.
+  "C:CACiיCiי(?:ת|\\*.*)?$",
+  "(?<![אתינמה]\\*?[aeiuA]|[פח]\\*?[aiu])C:ס:[טק]",
+  "(?<![אתינמה]\\*?[aeiuA])C:C:י[aAo]",
 );
 
 const PENULTIMATE = anyOf(
@@ -76,6 +80,7 @@ const PENULTIMATE = anyOf(
   "(?:iי|[aeo]|י:)[א-ת]:מaן$",
   "(?:[aeoiuE]י?(?:C:)?)(?<![ימת]\\*?[ai]C:)C(?:Aא?[לט]|[eE]ט|iי[בט]|[ae]נ:ט)\\*?iי$",
   "C.*C.*C[aE]נiי$",
+  "(?:C.+C[aA]|ק:)טoר$",
 );
 
 /** Verbs such as בָּחַר are pointed like a segolate in pause, and adjectives such as מֶמְשַׁלְתִּי like a verb. */

@@ -54,6 +54,8 @@ export function spellFormUnits(
   const shared = sharedLength(lemma, units);
   return spellByRule(units, sounds, entry.binyan === "nifal").map((byRule, at) => {
     if (at === 0 && form.nikud.startsWith(FRUITS)) return `${byRule}י`;
+    // With a yod, בִּתִּי would read as "my house".
+    if (at === 0 && entry.plain === "בת") return "ב";
     // A last syllable such as that of צַד opens before an ending, and may then need a letter. מִן never does.
     const opens = entry.pos !== "preposition" && at + 2 === lemma.length && known?.[at]?.length === 1;
     return !opens && spellingCarriesOver(lemma, units, at, shared) ? (known?.[at] ?? byRule) : byRule;

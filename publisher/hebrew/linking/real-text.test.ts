@@ -1,0 +1,84 @@
+import { join } from "node:path";
+import { loadDictionary } from "../../dictionary/load";
+import { glossForm } from "../../english/gloss";
+import { createAnalyzer } from ".";
+
+const entries = loadDictionary([join(__dirname, "../../../content/dictionary")]);
+const { analyze } = createAnalyzer(entries);
+const without = (plain) => createAnalyzer(entries.filter((entry) => entry.plain !== plain));
+
+function shown(word) {
+  const { entry, grammar } = word.candidates[0];
+  return [word.translit, glossForm(entry, entry.definitions[0], grammar)];
+}
+
+describe("a verb's rare forms", () => {
+  test.each([
+    ["חֲתוּכוֹת", "khatukhót", "cut"],
+    ["לִרְאוֹתוֹ", "lir'otó", "to see him"],
+    ["לְבַקְּרֵנוּ", "levakrénu", "to visit us"],
+    ["לְשָׁמְרָהּ", "leshomrá", "to keep her"],
+    ["לַהֲבִיאָם", "lahavi'ám", "to bring them"],
+    ["לְקַחְתָּהּ", "lekakhtá", "to take her"],
+    ["בְּשׁוּבוֹ", "beshuvó", "his returning"],
+    ["אֲהַבְתִּיךְ", "ahavtíkh", "I loved you"],
+    ["בָּרְכוּנוּ", "barkhúnu", "bless us!"],
+    ["יְבָרֶכְךָ", "yevarekhekhá", "will bless you"],
+    ["נִתְקַדְּמוּ", "nitkadmú", "they advanced"],
+    ["נָשׁוּבָה", "nashúva", "we will return"],
+    ["צוֹפִיָּה", "tsofiyá", "watches"],
+  ])("%s is proposed, but never sure", (text, translit, gloss) => {
+    const [word] = analyze(text);
+    expect([...shown(word), word.sure]).toEqual([translit, gloss, false]);
+  });
+
+  test("a participle that has an entry links to it alone", () => {
+    const [{ candidates, sure }] = analyze("נְעוּלָה");
+    expect([candidates.map(({ entry }) => entry.pos), sure]).toEqual([["adjective"], true]);
+  });
+
+  test("an infinitive is a rival to a rare noun", () => expect(analyze("כְּחַכּוֹת רָחֵל")[0].sure).toBe(false));
+});
+
+describe("neighbours", () => {
+  test.each([
+    ["שִׁנֵּי שׁוּם", 1, "garlic"],
+    ["אֵין שׁוּם בְּעָיָה", 1, "no"],
+    ["מֵרֹאשׁ הָעֵץ", 0, "head"],
+    ["הוֹדִיעוּ מֵרֹאשׁ", 1, "in advance"],
+    ["בּוֹא אֶל הַגַּן", 0, "come!"],
+    ["הִתְחַנֵּן הַדָּג", 0, "begged"],
+  ])("in %s, word %i is %s", (text, at, gloss) => expect(shown(analyze(text)[at])[1]).toBe(gloss));
+
+  test("a verb that opens a clause may be a command, and then has no tense", () => {
+    expect(analyze("הוֹסִיפוּ מֶלַח")[0].candidates[0].grammar.tense).toBeUndefined();
+    expect(analyze("הֵם הוֹסִיפוּ מֶלַח")[1].candidates[0].grammar.tense).toBe("past");
+  });
+});
+
+describe("a word that the dictionary lacks is not taken for another", () => {
+  test.each([
+    ["סודה", "סוֹדָה"],
+    ["גנן", "גַּנָּן"],
+    ["איכותי", "מוּצָר אֵיכוּתִי"],
+    ["הקלה", "הֲקָלָה"],
+    ["הפצצה", "הַלַּיְלָה הָיְתָה הַפְצָצָה"],
+    ["אספה", "אֲסֵפָה"],
+    ["נידח", "הַנִּדָּחוֹת"],
+  ])("%s in %s", (plain, text) => expect(without(plain).analyze(text).at(-1).sure).toBe(false));
+
+  test("but a sentence that is typed without dageshes throughout stays sure", () => {
+    expect(analyze("הַתַלְמִידִים קִיבְּלוּ מַתָנָה").map(({ sure }) => sure)).toEqual([true, true, true]);
+  });
+});
+
+test.each([
+  ["הַצִּפּוֹרִים", "הציפורים", "hatsiporím"],
+  ["בִּתִּי", "בתי", "bití"],
+  ["בְּמִילְיוֹנֵי", "במיליוני", "bemilyonéi"],
+  ['לְאַרְה"ב', 'לארה"ב', "le'artsót habrít"],
+  ["תְּשׁוּבָה", "תשובה", "tshuvá"],
+  ["לוֹמַר", "לומר", "lomár"],
+])("%s is spelled %s and said %s", (text, plain, translit) => {
+  expect(analyze(text)[0]).toMatchObject({ plain, translit, sure: true });
+});
