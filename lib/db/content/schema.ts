@@ -1,7 +1,7 @@
 export const CONTENT_FILE = "content.db";
 
-/** The feed writes in bulk, and each page is a call to the file system. The log is kept to SQLite's usual 4 MB. */
-export const CONTENT_SETTINGS = "PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 128;";
+/** The feed writes in bulk, and each page is a call to the file system. The log stays short, as a launch reads it. */
+export const CONTENT_SETTINGS = "PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 16;";
 
 /** Append only: a released step never changes. */
 export const CONTENT_MIGRATIONS = [
