@@ -37,8 +37,10 @@ export function inflectNounPhrase(singular: string, grammar: Grammar, isOnlyPlur
   const noun = feminine ?? bare;
   const counted = (number === "pl" || number === "dual") && !isOnlyPlural ? pluralOf(noun) : noun;
   if (counted === undefined) return undefined;
-  const marked = gender === "f" && feminine === undefined ? `${counted} (f.)` : counted;
+  // The article is a prefix with a gloss of its own.
+  const head = counted.replace(/^the /, "");
+  const marked = gender === "f" && feminine === undefined ? `${head} (f.)` : head;
   if (number === "dual") return `two ${marked}`;
-  if (suffix) return `${englishPronoun(suffix).possessive} ${marked.replace(/^the /, "")}`;
+  if (suffix) return `${englishPronoun(suffix).possessive} ${marked}`;
   return construct && !marked.endsWith(" of") ? `${marked} of` : marked;
 }

@@ -46,13 +46,21 @@ function feminineForms(word: Headword, feminine: string | undefined, plural: str
   const singular = { gender: "f", number: "sg" } as const;
   const forms = [word.form(feminine, singular)];
   const many = femininePlural(word, feminine, plural);
-  if (many !== undefined) forms.push(word.form(many, { gender: "f", number: "pl" }));
+  const takesSuffixes = word.entry.pos === "noun" && !word.keepsStress;
+  if (many !== undefined) {
+    const grammar = { gender: "f", number: "pl" } as const;
+    const stem = stemBeforeOt(many);
+    const keepsVowels = stem !== undefined && !mayShorten(stem);
+    forms.push(word.form(many, grammar));
+    if (takesSuffixes && keepsVowels) {
+      forms.push(...suffixedForms(pluralPossessives(many, many, undefined), grammar).map(secondary));
+    }
+  }
 
   const stem = stemBeforeAh(feminine);
   if (stem === undefined || mayShorten(stem)) return forms;
   const construct = regularConstruct(feminine);
   forms.push(secondary(word.form(construct, { ...singular, construct: true })));
-  const takesSuffixes = word.entry.pos === "noun" && !word.keepsStress;
   return takesSuffixes ? [...forms, ...suffixedForms(feminineSeries(construct), singular).map(secondary)] : forms;
 }
 

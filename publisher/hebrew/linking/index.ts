@@ -103,6 +103,9 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     for (let start = 0; start < clause.length; start++) {
       const match = findExpression(clause, start);
       if (!match) continue;
+      // In חוֹף הַיָּם הַתִּיכוֹן, the sea belongs to its name.
+      const overlapping = findExpression(clause, start + match.readings.length - 1);
+      if (overlapping?.expression.pos === "name" && match.expression.pos !== "name") continue;
       match.readings.forEach((readings, at) => {
         const slot = clause[start + at];
         if (slot) clause[start + at] = { ...slot, readings, expression: match.expression };

@@ -50,6 +50,13 @@ describe("neighbours", () => {
     ["הִתְחַנֵּן הַדָּג", 0, "begged"],
   ])("in %s, word %i is %s", (text, at, gloss) => expect(shown(analyze(text)[at])[1]).toBe(gloss));
 
+  test("a name keeps a word that another expression could take", () => {
+    const words = analyze("חוֹפֵי הַיָּם הַתִּיכוֹן");
+    expect(words.map(({ expression }) => expression?.pos)).toEqual([undefined, "name", "name"]);
+  });
+
+  test("a definition's own article is not glossed twice", () => expect(shown(analyze("הַמִּקְרָא")[0])[1]).toBe("Bible"));
+
   test("a verb that opens a clause may be a command, and then has no tense", () => {
     expect(analyze("הוֹסִיפוּ מֶלַח")[0].candidates[0].grammar.tense).toBeUndefined();
     expect(analyze("הֵם הוֹסִיפוּ מֶלַח")[1].candidates[0].grammar.tense).toBe("past");
@@ -79,6 +86,7 @@ test.each([
   ['לְאַרְה"ב', 'לארה"ב', "le'artsót habrít"],
   ["תְּשׁוּבָה", "תשובה", "tshuvá"],
   ["לוֹמַר", "לומר", "lomár"],
+  ["מוֹרוֹתָיו", "מורותיו", "morotáv"],
 ])("%s is spelled %s and said %s", (text, plain, translit) => {
   expect(analyze(text)[0]).toMatchObject({ plain, translit, sure: true });
 });
