@@ -53,8 +53,8 @@ test("a long text is drawn as it is reached, keeps its place as it reflows, and 
 });
 
 test("a picture has its caption beneath it, and Finish marks the text read", async ({ page, reader, account }) => {
-  const { itemId, caption } = reader.feed.images.find((image) => image.itemId);
-  await reader.open(reader.texts.find(({ id }) => id === itemId));
+  const { itemId, caption } = reader.feed.images.find((image) => image.itemId === reader.song.id);
+  await reader.open(reader.song);
   const picture = page.getByRole("img", { name: caption });
   await picture.scrollIntoViewIfNeeded();
   await expect.poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);

@@ -21,6 +21,8 @@ export function textOf(feed, item) {
 async function readerOn({ page, backend, account, openApp }) {
   const audio = await recordAudio(page, backend.url);
   const feed = await account.feed();
+  // Newest first, so that whichever is found first is on Today.
+  feed.items.sort((a, b) => b.publishDate.localeCompare(a.publishDate));
   const texts = feed.items.map((item) => textOf(feed, item));
   const lines = page.getByTestId("line");
   let signedIn;
