@@ -7,16 +7,14 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import { pathToFileURL } from "node:url";
 import { chromium, expect, type Page } from "@playwright/test";
+import { signIn } from "@/tests/browser/support/sign-in";
 import { findChromium, PHONE } from "./chromium";
 
 const npm = (cwd: string, ...args: string[]) =>
   execFileSync("npm", args, { cwd, encoding: "utf8", stdio: ["ignore", "pipe", "inherit"] });
 
 async function readSaveAndReview(page: Page, address: string): Promise<void> {
-  await page.goto(address);
-  await page.getByTestId("email").fill("learner@example.com");
-  await page.getByTestId("password").fill("correct horse");
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await signIn(page, address, "learner@example.com");
   await page.getByTestId("item-card").first().click();
   await page.getByTestId("word").first().click();
   await page.getByRole("button", { name: /^Save/ }).first().click();

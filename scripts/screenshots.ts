@@ -2,7 +2,7 @@
 import { randomUUID } from "node:crypto";
 import { chromium, type Page } from "@playwright/test";
 import sharp from "sharp";
-import { signIn } from "@/tests/browser/support/account";
+import { signIn } from "@/tests/browser/support/sign-in";
 import { findChromium, PHONE } from "./chromium";
 
 const WORDS_TO_SAVE = [4, 6, 12, 14];

@@ -1,5 +1,6 @@
 import { PHONE } from "@/scripts/chromium";
-import { createAccount, PASSWORD, signIn } from "./support/account";
+import { createAccount } from "./support/account";
+import { PASSWORD, signIn } from "./support/sign-in";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { daysAgo, reviewsLeaving, savedWordEdits, settingsEdit } from "./support/seed";
 import { button, distinctLexemes, expectListed, openSettings, openTab } from "./support/study";

@@ -1,4 +1,4 @@
-import { signIn } from "./support/account";
+import { signIn } from "./support/sign-in";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { airplaneMode, cards, restart } from "./support/library";
 

@@ -1,4 +1,4 @@
-import { PASSWORD } from "./support/account";
+import { PASSWORD } from "./support/sign-in";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 const today = (page) => page.getByRole("tab", { name: "Today" });

@@ -1,7 +1,8 @@
 import { addDays, israelDay, latestWeekday } from "@/domain/calendar";
 import { bundleOf } from "@/server/store/bundle-records";
 import { archiveOf, headerOf } from "../support/made-up-items";
-import { createAccount, PASSWORD } from "./support/account";
+import { createAccount } from "./support/account";
+import { PASSWORD } from "./support/sign-in";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { cards, publishTo, refresh } from "./support/library";
 

@@ -40,7 +40,9 @@ function NextNotice({ justSynced }: { justSynced: boolean }) {
   const { title, body, targetItemId } = notice;
   return (
     <Dialog
+      key={notice.id}
       title={title}
+      opensUnderFinger={dismissedIds.length > 0}
       onClose={() => void dismiss(notice)}
       actions={
         <>

@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AGAIN, GRADES } from "@/domain/scheduler";
@@ -11,18 +10,6 @@ import { Dialog } from "../ui/dialog";
 import { EnglishText } from "../ui/text";
 import { GRADE_COLORS } from "./grade-colors";
 import { WriteFailure } from "./write-failure";
-
-const DOUBLE_TAP_MS = 400;
-
-/** False at first, since the dialog opens under the finger that gave the last grade. */
-function useSettled(): boolean {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return settled;
-}
 
 function WhatIsNext({ graded }: { graded: GradedCard[] }) {
   const { t } = useTranslation();
@@ -55,16 +42,15 @@ interface SummaryDialogProps {
 export function SummaryDialog({ state: { graded, failure }, onUndo, onClose }: SummaryDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const settled = useSettled();
-  const guard = !settled && styles.untouchable;
   return (
     <Dialog
       title={t("review.summary.title")}
-      onClose={() => settled && onClose()}
+      opensUnderFinger
+      onClose={onClose}
       actions={
         <>
-          <Button kind="bare" icon="undo" label={t("review.undo")} style={guard} onPress={onUndo} />
-          <Button label={t("review.summary.close")} style={guard} onPress={onClose} />
+          <Button kind="bare" icon="undo" label={t("review.undo")} onPress={onUndo} />
+          <Button label={t("review.summary.close")} onPress={onClose} />
         </>
       }
     >
@@ -94,5 +80,4 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  untouchable: { pointerEvents: "none" },
 }));

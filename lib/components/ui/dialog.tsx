@@ -1,12 +1,16 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { CORNER, themedStyles } from "@/lib/theme";
 import { EnglishText } from "./text";
 import { ToastHost } from "./toast-host";
 
+const DOUBLE_TAP_MS = 400;
+
 interface DialogProps {
   title: string;
+  /** Ignores touches at first, so that the second half of a double tap does not answer it. */
+  opensUnderFinger?: boolean;
   onClose: () => void;
   /** Buttons, the main one last. */
   actions: ReactNode;
@@ -14,8 +18,14 @@ interface DialogProps {
 }
 
 /** Shown for as long as it is mounted. Back, Escape or a tap outside closes it. */
-export function Dialog({ title, onClose, actions, children }: DialogProps) {
+export function Dialog({ title, opensUnderFinger = false, onClose, actions, children }: DialogProps) {
   const styles = useStyles();
+  const [shielded, setShielded] = useState(opensUnderFinger);
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <SafeAreaView style={styles.scrim}>
@@ -30,6 +40,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
         </View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </SafeAreaView>
+      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {/* A modal covers the app's own toasts. */}
       <ToastHost />
     </Modal>

@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
-import { createAccount, signIn, type Account } from "./account";
+import { createAccount, type Account } from "./account";
+import { signIn } from "./sign-in";
 import { startBackend, type Backend } from "./backend";
 
 export { expect };
