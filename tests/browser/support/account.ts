@@ -24,7 +24,7 @@ export async function createAccount(url) {
     /** The rows of one table that the server now holds. */
     async rows(table) {
       const rows = new Map();
-      for (let reply; reply?.hasMore !== false; ) {
+      for (let reply; reply?.hasMore !== false;) {
         reply = await api.sync(accessToken, [], reply?.cursor);
         for (const change of reply.changes) if (change.table === table) rows.set(change.rowId, change.row);
       }
@@ -33,7 +33,12 @@ export async function createAccount(url) {
 
     /** Sends edits of the form { table, rowId, row }. */
     async push(edits) {
-      const ops = edits.map((edit) => ({ id: randomUUID(), op: "upsert", createdAt: new Date().toISOString(), ...edit }));
+      const ops = edits.map((edit) => ({
+        id: randomUUID(),
+        op: "upsert",
+        createdAt: new Date().toISOString(),
+        ...edit,
+      }));
       for (let start = 0; start < ops.length; start += 500) {
         const { rejected } = await api.sync(accessToken, ops.slice(start, start + 500));
         if (rejected.length > 0) throw new Error(rejected[0].message);
