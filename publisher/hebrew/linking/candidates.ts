@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
+import { groupBy } from "@/domain/group-by";
 import type { Grammar, WordPart } from "@/domain/wire/content";
-
 import type { Candidate } from "../analysis";
 
 export interface Weighed {
@@ -11,10 +11,8 @@ export interface Weighed {
 /** A reading with less than this share of its entry's best is dropped. */
 const LIVE_SHARE = 0.01;
 
-function groupBy<Key>(items: readonly Weighed[], keyOf: (candidate: Candidate) => Key): Weighed[][] {
-  const groups = new Map<Key, Weighed[]>();
-  for (const item of items) groups.set(keyOf(item.candidate), [...(groups.get(keyOf(item.candidate)) ?? []), item]);
-  return [...groups.values()].sort((a, b) => total(b) - total(a));
+function likeliestGroupsFirst<Key>(items: readonly Weighed[], keyOf: (candidate: Candidate) => Key): Weighed[][] {
+  return [...groupBy(items, ({ candidate }) => keyOf(candidate)).values()].sort((a, b) => total(b) - total(a));
 }
 
 const total = (group: readonly Weighed[]): number => group.reduce((sum, { probability }) => sum + probability, 0);
@@ -67,8 +65,8 @@ function merge(group: readonly Weighed[]): Candidate[] {
  * in both. Readings that sound alike become one, with only the grammar that they share.
  */
 export function rankCandidates(weighed: readonly Weighed[]): { candidates: Candidate[]; confidence: number } {
-  const byEntry = groupBy(weighed, ({ entry }) => entry).map((readings) =>
-    groupBy(readings, ({ translit }) => translit),
+  const byEntry = likeliestGroupsFirst(weighed, ({ entry }) => entry).map((readings) =>
+    likeliestGroupsFirst(readings, ({ translit }) => translit),
   );
   const candidates = byEntry.flatMap((bySound) => {
     const best = total(bySound[0] ?? []);

@@ -25,8 +25,7 @@ interface WordInClause extends Slot {
 }
 
 /** How probable the best entry must be, against its rivals and against the word being in no entry at all. */
-const SURE = 0.93;
-const SURE_WITHOUT_NIKUD = 0.98;
+const SURE = { fullyVowelled: 0.93, partlyVowelled: 0.98, unvowelled: 0.995 };
 /** Readings this much less likely than the best can't be saved by their neighbours. */
 const HOPELESS = 12;
 const PAUSE = /[.,;:!?…()[\]–—/]|\s-\s/;
@@ -77,7 +76,8 @@ function settle(slot: WordInClause, options: readonly Option[], probabilities: r
   const isContradicted = (readings[0]?.slips ?? 0) > 0;
   if (!best || isContradicted) return { ...withoutEntry(word, slot), candidates };
   const isTentative = weighed.every(({ candidate, reading }) => reading.tentative || candidate.entry !== best.entry);
-  const sure = !isTentative && confidence >= (typed.fullyPointed ? SURE : SURE_WITHOUT_NIKUD);
+  const needed = typed.fullyPointed ? SURE.fullyVowelled : typed.vowelled ? SURE.partlyVowelled : SURE.unvowelled;
+  const sure = !isTentative && confidence >= needed;
   return { ...word, plain: best.plain, translit: best.translit, candidates, sure, expression };
 }
 
