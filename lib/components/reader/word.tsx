@@ -1,9 +1,10 @@
 import { t } from "i18next";
-import { memo, useRef } from "react";
+import { createRef, memo, useState } from "react";
 import { Pressable, type View } from "react-native";
 import type { Token } from "@/domain/wire/content";
 import type { CardState } from "@/domain/wire/learner";
 import type { Line } from "@/lib/db/content/records";
+import { promptPress } from "@/lib/platform/prompt-press";
 import { useReaderSession } from "@/lib/reader/reader-session";
 import { themedStyles } from "@/lib/theme";
 import { HebrewText, MARKED_AS_HEBREW } from "../ui/text";
@@ -44,7 +45,7 @@ export const Word = memo(function Word({
 }: WordProps) {
   const session = useReaderSession();
   const styles = useStyles();
-  const view = useRef<View>(null);
+  const [view] = useState(createRef<View>);
   const standing = state === undefined ? undefined : state === "mastered" ? "mastered" : "saved";
   const note = standing && t(`reader.underlines.${standing}`);
   // A number is read out in Hebrew, though it is written from the left.
@@ -60,10 +61,7 @@ export const Word = memo(function Word({
       accessibilityHint={note}
       aria-expanded={highlight === "tapped" ? true : undefined}
       delayLongPress={LONG_PRESS_MS}
-      onPress={() => session.tapWord({ line, token }, view.current)}
-      onLongPress={hold}
-      // Else a browser makes a click of the lifting finger, on the dialog that has opened under it.
-      onTouchEnd={(event) => session.store.getState().held !== undefined && event.preventDefault()}
+      {...promptPress(() => session.tapWord({ line, token }, view.current), hold)}
       accessibilityActions={[{ name: "longpress", label: t("reader.openSentence") }]}
       onAccessibilityAction={hold}
       style={({ pressed }) => [

@@ -1,0 +1,6 @@
+import type { PressableProps } from "react-native";
+
+/** Props for a Pressable that must answer as the finger lifts, which on a phone it already does. */
+export function promptPress(onPress: () => void, onLongPress: () => void): PressableProps {
+  return { onPress, onLongPress };
+}
