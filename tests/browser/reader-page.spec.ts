@@ -76,7 +76,7 @@ test("the hard cases of Hebrew text", async ({ page, context, reader, backend, a
   await reader.openLink("hard-cases");
   const word = (text) => page.getByRole("button", { name: text.normalize(), exact: true });
   const xOf = async (locator) => (await centreOf(locator)).x;
-  const meaning = page.getByTestId("meaning");
+  const meaning = page.getByTestId("meaning").filter({ visible: true });
 
   await test.step("a prefixed verb is taken apart", async () => {
     await word("וּכְשֶׁהָלְכוּ").tap();

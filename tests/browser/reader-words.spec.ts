@@ -57,7 +57,7 @@ test("every word of an article opens its own entry, in one tap, and stays clear 
     const word = reader.word(token);
     await word.tap();
     const meaning = token.entry ? (token.meaning ?? token.entry.definitions.join("; ")) : "No definition yet";
-    await expect(page.getByTestId("meaning")).toHaveText(meaning);
+    await expect(page.getByTestId("meaning").filter({ visible: true })).toHaveText(meaning);
     await expect(word).toHaveAttribute("aria-expanded", "true");
     const gap = async () => {
       const [box, sheet] = [await word.boundingBox(), await reader.sheet.boundingBox()];
@@ -127,7 +127,7 @@ test("a verb leads to its conjugations, and Back returns to the same word", asyn
   await page.getByRole("link", { name: "Conjugations" }).tap();
   await expect(page).toHaveURL(new RegExp(`/conjugations/${verb.lexemeId}$`));
   await reader.button("Back").tap();
-  await expect(page.getByTestId("meaning")).toBeVisible();
+  await expect(page.getByTestId("meaning").filter({ visible: true })).toBeVisible();
   await reader.button("Play word").tap();
   await reader.audio.expectLastPlayed(verb.audioUrl);
   await reader.button("Back").tap();
@@ -148,13 +148,15 @@ test("a word with no entry plays its sentence, and missing or broken audio leave
   const [unknown, ...silent] = text.tokens.slice(0, 3);
   await reader.open(text);
   await reader.word(unknown).tap();
-  await expect(page.getByTestId("meaning")).toHaveText("No definition yet");
+  await expect(page.getByTestId("meaning").filter({ visible: true })).toHaveText("No definition yet");
   await expect(reader.button("Save")).toHaveCount(0);
   await reader.audio.expectPlayed([text.lines[0].audioUrl]);
 
   for (const token of silent) {
     await reader.word(token).tap();
-    await expect(page.getByTestId("meaning")).toContainText(token.meaning ?? token.entry.definitions[0]);
+    await expect(page.getByTestId("meaning").filter({ visible: true })).toContainText(
+      token.meaning ?? token.entry.definitions[0],
+    );
     await expect(reader.sheet.getByText("Audio unavailable")).toBeVisible();
     await expect(reader.button("Audio unavailable").first()).toBeDisabled();
     expect(await reader.audio.isPlaying()).toBe(false);

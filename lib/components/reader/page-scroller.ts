@@ -64,9 +64,11 @@ export class PageScroller {
       return view && box && box.depth + box.height > MARGIN && box.depth < box.pageHeight ? { view, ...box } : [];
     };
     const rows = [...this.rows.values()].flatMap(showing).sort((a, b) => a.depth - b.depth);
+    // A row that has lost only the gap above its paragraph still counts as whole.
     const atTop = this.boxOf(this.origin)?.depth === 0;
     this.place =
-      [tappedWord].flatMap(showing)[0] ?? (atTop ? undefined : (rows.find(({ depth }) => depth >= 0) ?? rows[0]));
+      [tappedWord].flatMap(showing)[0] ??
+      (atTop ? undefined : (rows.find(({ depth }) => depth >= -2 * MARGIN) ?? rows[0]));
   }
 
   restorePlace(): void {
