@@ -29,8 +29,6 @@ test("a long text is drawn as it is reached, keeps its place as it reflows, and 
   });
   const scroll = () => reader.page.evaluate((list) => list.scrollBy(0, 1500));
   await reader.open(text);
-  // Phones have no scroll anchoring, so the browser's must not do the work.
-  await page.addStyleTag({ content: "* { overflow-anchor: none }" });
   await page.getByRole("switch", { name: "Translations" }).tap();
 
   const middle = reader.lines.filter({ hasText: "(40)" });
@@ -38,11 +36,27 @@ test("a long text is drawn as it is reached, keeps its place as it reflows, and 
   await middle.evaluate((line) => line.scrollIntoView());
   await reader.page.evaluate((list) => list.scrollBy(0, -10));
   const line = await middle.elementHandle();
-  const { y } = await line.boundingBox();
   for (const name of ["Nikud", "Translations", "Nikud"]) {
-    await page.getByRole("switch", { name }).tap();
-    expect(Math.abs((await line.boundingBox()).y - y)).toBeLessThan(3);
+    const shift = await page.getByRole("switch", { name }).evaluate(async (control: HTMLElement, place) => {
+      // Phones have no scroll anchoring, so the browser's must not do the work during the reflow.
+      const list = place.closest<HTMLElement>("[data-testid=text]");
+      list.style.overflowAnchor = "none";
+      const { top } = place.getBoundingClientRect();
+      const height = list.scrollHeight;
+      control.click();
+      await Promise.resolve();
+      const result = {
+        moved: Math.abs(place.getBoundingClientRect().top - top),
+        reflowed: list.scrollHeight !== height,
+      };
+      list.style.overflowAnchor = "";
+      return result;
+    }, line);
+    expect(shift.moved).toBeLessThan(3);
+    if (name === "Translations") expect(shift.reflowed).toBe(true);
   }
+  await expect.poll(() => line.evaluate((place) => place.getBoundingClientRect().top)).toBeGreaterThan(40);
+  expect((await line.boundingBox()).y).toBeLessThan(90);
   expect(await account.rows("ReadMark")).toEqual([]);
 
   const read = page.getByText("Marked as read");
