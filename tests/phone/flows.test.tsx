@@ -117,7 +117,7 @@ test("a long press opens the sentence, and a tap copies it", async () => {
 test("a verb's conjugations are grouped by tense, and a form plays", async () => {
   fireEvent.press(await see("The letter"));
   fireEvent.press(await word(1));
-  fireEvent.press(await see("Conjugations"));
+  await press("Conjugations", "link");
   await see("Past");
   fireEvent.press(await see(content.conjugations[1].formNikud));
   await until(() => expect(played.at(-1)).toMatch(/katav-future\.mp3$/));
