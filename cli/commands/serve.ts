@@ -65,6 +65,6 @@ async function serve({ samples }: { samples?: boolean }): Promise<void> {
 
 export const serveCommand = new Command("serve")
   .description("serve the API, the media and the web build")
-  .option("--samples", "publish the sample articles and song first")
+  .option("--samples", "publish the sample articles and songs first")
   .addHelpText("after", "\nSettings: PORT (3000), HOST (127.0.0.1), DATA_DIR (./data), DATABASE_URL, TRUST_PROXY.")
   .action(serve);

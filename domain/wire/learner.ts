@@ -90,7 +90,4 @@ export type CardState = Card["state"];
 export type ReviewLog = z.infer<typeof reviewLogSchema>;
 export type Grade = ReviewLog["grade"];
 export type PromptType = ReviewLog["promptType"];
-export type ReadMark = z.infer<typeof readMarkSchema>;
-export type NoticeSeen = z.infer<typeof noticeSeenSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
-export type AudioRate = Settings["audioRate"];

@@ -1,3 +1,4 @@
+import { groupBy } from "@/domain/group-by";
 import type { ContentBundle, ContentItem } from "@/domain/wire/content";
 import { digest } from "./digest";
 import type { ContentRecord } from "./tables";
@@ -6,13 +7,8 @@ export type UnpublishedItem = Omit<ContentItem, "updatedAt">;
 export type UnpublishedBundle = Omit<ContentBundle, "items"> & { items: UnpublishedItem[] };
 export type RecordDraft = Omit<ContentRecord, "stamp" | "was_out">;
 
-function groupBy<Value>(values: readonly Value[], keyOf: (value: Value) => string | undefined) {
-  const groups = new Map<string | undefined, Value[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)?.push(value);
-  }
+function lookupBy<Value>(values: readonly Value[], keyOf: (value: Value) => string | undefined) {
+  const groups = groupBy(values, keyOf);
   return (key: string) => groups.get(key) ?? [];
 }
 
@@ -40,13 +36,13 @@ const lastOfEachId = <Value extends { id: string }>(values: readonly Value[]) =>
 
 /** Splits a bundle into the units that travel whole. Lexemes come first, so no item arrives before its words. */
 export function draftsOf(bundle: UnpublishedBundle): RecordDraft[] {
-  const sentencesOf = groupBy(bundle.sentences, (sentence) => sentence.itemId);
-  const tokensOf = groupBy(bundle.tokens, (token) => token.sentenceId);
-  const conjugationsOf = groupBy(bundle.conjugations, (form) => form.lexemeId);
+  const sentencesOf = lookupBy(bundle.sentences, (sentence) => sentence.itemId);
+  const tokensOf = lookupBy(bundle.tokens, (token) => token.sentenceId);
+  const conjugationsOf = lookupBy(bundle.conjugations, (form) => form.lexemeId);
   const images = lastOfEachId(bundle.images);
-  const itemImagesOf = groupBy(images, (image) => image.itemId);
-  const lexemeImagesOf = groupBy(images, (image) => image.lexemeId);
-  const imagesWithId = groupBy(images, (image) => image.id);
+  const itemImagesOf = lookupBy(images, (image) => image.itemId);
+  const lexemeImagesOf = lookupBy(images, (image) => image.lexemeId);
+  const imagesWithId = lookupBy(images, (image) => image.id);
 
   const lexemes = lastOfEachId(bundle.lexemes).map((lexeme) => {
     const own = new Set([...lexemeImagesOf(lexeme.id), ...imagesWithId(lexeme.imageId ?? "")]);

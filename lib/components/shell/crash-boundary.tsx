@@ -1,6 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
 import { Component, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { copyText } from "@/lib/platform/clipboard";
 import { problemLog, recordProblem } from "@/lib/problem-log";
 import { showToast } from "@/lib/toasts";
 import { Button } from "../ui/button";
@@ -8,10 +8,11 @@ import { Message } from "../ui/message";
 
 export function CopyLogButton() {
   const { t } = useTranslation();
-  async function copyLog() {
-    const copied = await setStringAsync(problemLog()).catch(() => false);
-    showToast(t(copied ? "shell.logCopied" : "common.copyFailed"));
-  }
+  const copyLog = () =>
+    copyText(problemLog()).then(
+      () => showToast(t("shell.logCopied")),
+      () => showToast(t("common.copyFailed")),
+    );
   return <Button kind="bare" icon="copy" label={t("shell.copyLog")} onPress={() => void copyLog()} />;
 }
 
