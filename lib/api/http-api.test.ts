@@ -11,6 +11,7 @@ async function apiOf(handler, timeoutMs = undefined) {
 }
 
 afterEach(() => {
+  jest.restoreAllMocks();
   server.closeAllConnections();
   server.close();
 });
@@ -37,6 +38,13 @@ test("a clip that is cut short is a failure", async () => {
     response.writeHead(200, { "content-type": "audio/mpeg", "content-length": 100 });
     response.write("half", () => response.destroy());
   });
+  await expect(api.media("/media/a.mp3")).rejects.toMatchObject({ failure: "unreachable" });
+});
+
+test("half a clip is a failure even where fetch reports none, as on Android", async () => {
+  const api = await apiOf((_, response) => response.end());
+  const headers = { "content-type": "audio/mpeg", "content-length": "100" };
+  jest.spyOn(globalThis, "fetch").mockResolvedValue(new Response("half", { headers }));
   await expect(api.media("/media/a.mp3")).rejects.toMatchObject({ failure: "unreachable" });
 });
 

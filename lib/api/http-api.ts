@@ -36,7 +36,11 @@ const noContent: ReadReply<void> = (response) =>
 
 const mediaBytes: ReadReply<Uint8Array<ArrayBuffer>> = async (response) => {
   if (!/^(audio|image)\//.test(response.headers.get("content-type") ?? "")) throw badReply("Not a media file");
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, Expo's fetch gives what has arrived when the connection breaks or times out, and reports no error.
+  const promised = response.headers.has("content-encoding") ? 0 : Number(response.headers.get("content-length"));
+  if (bytes.length < promised) throw new Error(`Only ${bytes.length} of ${promised} bytes arrived`);
+  return bytes;
 };
 
 export function createHttpApi(address: string, timeoutMs = TIMEOUT_MS): Api {
@@ -59,7 +63,7 @@ export function createHttpApi(address: string, timeoutMs = TIMEOUT_MS): Api {
       const { code, message } = await json(errorReplySchema)(response);
       throw new ApiError("refused", message, { status: response.status, code });
     } catch (error) {
-      if (error instanceof ApiError) throw error;
+      if (error instanceof ApiError && !abort.signal.aborted) throw error;
       throw new ApiError(abort.signal.aborted ? "timedOut" : "unreachable", String(error));
     } finally {
       clearTimeout(timer);
