@@ -24,6 +24,8 @@ let leaving = Promise.resolve();
 
 /** Needs no network: a stored session opens straight from the cache. */
 export async function launch(): Promise<void> {
+  // Android can rebuild the screens, as after a change of text size, while the databases and jobs live on.
+  if (useSession.getState().phase === "ready") return;
   try {
     await claimStorage(() => useSession.setState({ phase: "openElsewhere" }));
     const content = await Database.open(await openDriver(CONTENT_FILE, CONTENT_SETTINGS), CONTENT_MIGRATIONS);

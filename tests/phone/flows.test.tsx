@@ -95,6 +95,14 @@ test("nikud stays off after a restart with no connection", async () => {
   await see("השולחן");
 });
 
+test("screens that Android rebuilds keep the learner who is already open", async () => {
+  const { learner } = useSession.getState();
+  cleanup();
+  renderRouter("./app");
+  await saveFromTheArticle(3);
+  expect(useSession.getState().learner === learner).toBe(true);
+});
+
 test("a song shows its translations and plays its lines in order, on one player with one listener", async () => {
   fireEvent.press(await see("Morning song"));
   await see("Hello, boy.");
