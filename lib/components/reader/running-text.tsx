@@ -7,12 +7,10 @@ import { useReaderState } from "@/lib/reader/reader-session";
 import { typeset, type Cluster, type Piece } from "@/lib/reader/typeset";
 import { usePreferences } from "@/lib/stores/preferences";
 import { MAX_TEXT_SCALE } from "@/lib/theme";
-import { HebrewText } from "../ui/text";
+import { HebrewText, RIGHT_TO_LEFT_MARK } from "../ui/text";
 import { LEFT_TO_RIGHT, Word, type Face } from "./word";
 
 const HALF_SPACE = textSize(4 * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE));
-/** Android takes a text's direction from its first letter, and punctuation has none. */
-const RIGHT_TO_LEFT_MARK = "\u200F";
 
 /** A sentence as words that can be tapped, wrapping from the right. */
 export function RunningText({ line, face }: { line: Line; face: Face }) {

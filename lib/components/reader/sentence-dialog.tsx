@@ -12,9 +12,6 @@ import { Dialog } from "../ui/dialog";
 import { EnglishText, HebrewText } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
-/** Keeps a sentence that opens with a Latin word running from the right. It is never copied. */
-const RIGHT_TO_LEFT_MARK = "\u200F";
-
 export function SentenceDialog() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,7 +40,7 @@ export function SentenceDialog() {
     >
       <Touchable accessibilityLanguage="he" onPress={copy} style={styles.sentence}>
         <HebrewText size={24} selectable={false}>
-          {/^[^\u05D0-\u05EA]*[a-z]/i.test(text) ? RIGHT_TO_LEFT_MARK + text : text}
+          {text}
         </HebrewText>
       </Touchable>
       <EnglishText>{line.translation}</EnglishText>

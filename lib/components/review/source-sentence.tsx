@@ -4,11 +4,9 @@ import type { SourceSentence } from "@/domain/wire/learner";
 import { usePreferences } from "@/lib/stores/preferences";
 import { HEBREW_FONT, useColors } from "@/lib/theme";
 import { SpeakerButton } from "../audio/speaker-button";
-import { EnglishText, HebrewText } from "../ui/text";
+import { EnglishText, HebrewText, RIGHT_TO_LEFT_MARK } from "../ui/text";
 
 const SIZE = 20;
-/** Keeps a sentence that opens with a Latin word running from the right. */
-const RIGHT_TO_LEFT_MARK = "\u200F";
 
 export function MarkedSentence({ source, ...props }: TextProps & { source: SourceSentence }) {
   const colors = useColors();

@@ -27,7 +27,11 @@ interface HebrewTextProps extends TextProps {
 /** `lang` and `dir` are for browsers, and `accessibilityLanguage` is for VoiceOver. */
 export const MARKED_AS_HEBREW = { lang: "he", dir: "rtl", accessibilityLanguage: "he" };
 
-export function HebrewText({ size = 22, bold = false, color = "text", style, ...props }: HebrewTextProps) {
+/** Android ignores `writingDirection`, and takes a text's direction from its first letter or from this mark. */
+export const RIGHT_TO_LEFT_MARK = "\u200F";
+const LATIN_BEFORE_HEBREW = /^[^a-z\u05D0-\u05EA]*[a-z].*[\u05D0-\u05EA]/i;
+
+export function HebrewText({ size = 22, bold = false, color = "text", style, children, ...props }: HebrewTextProps) {
   const colors = useColors();
   const face = {
     color: colors[color],
@@ -36,12 +40,9 @@ export function HebrewText({ size = 22, bold = false, color = "text", style, ...
     lineHeight: textSize(size * HEBREW_LINE_HEIGHT),
   };
   return (
-    <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      {...MARKED_AS_HEBREW}
-      {...props}
-      style={[styles.hebrew, face, style]}
-    />
+    <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...MARKED_AS_HEBREW} {...props} style={[styles.hebrew, face, style]}>
+      {typeof children === "string" && LATIN_BEFORE_HEBREW.test(children) ? RIGHT_TO_LEFT_MARK + children : children}
+    </Text>
   );
 }
 
