@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, themedStyles } from "@/lib/theme";
 import { EnglishText } from "./text";
 import { ToastHost } from "./toast-host";
 
 const DOUBLE_TAP_MS = 400;
+const MARGIN = 16;
 
 interface DialogProps {
   title: string;
@@ -20,6 +21,8 @@ interface DialogProps {
 /** Shown for as long as it is mounted. Back, Escape or a tap outside closes it. */
 export function Dialog({ title, opensUnderFinger = false, onClose, actions, children }: DialogProps) {
   const styles = useStyles();
+  // Not SafeAreaView: in a modal on iOS it has no provider, and never hears of the insets once it is laid out.
+  const { top, bottom } = useSafeAreaInsets();
   const [shielded, setShielded] = useState(opensUnderFinger);
   useEffect(() => {
     const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
@@ -28,7 +31,7 @@ export function Dialog({ title, opensUnderFinger = false, onClose, actions, chil
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <SafeAreaView style={styles.scrim}>
+      <View collapsable={false} style={[styles.scrim, { paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }]}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.body}>
             <EnglishText variant="heading" role="heading">
@@ -39,7 +42,7 @@ export function Dialog({ title, opensUnderFinger = false, onClose, actions, chil
           <View style={styles.actions}>{actions}</View>
         </View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      </SafeAreaView>
+      </View>
       {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {/* A modal covers the app's own toasts. */}
       <ToastHost />
@@ -48,7 +51,7 @@ export function Dialog({ title, opensUnderFinger = false, onClose, actions, chil
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, padding: 16, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
+  scrim: { flex: 1, padding: MARGIN, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
   dialog: {
     zIndex: 1,
     width: "100%",
