@@ -31,7 +31,7 @@ export function StudyPreferences() {
           </EnglishText>
         </Touchable>
         <Switch
-          aria-label={t("settings.nikud")}
+          accessibilityLabel={t("settings.nikud")}
           value={nikudOn}
           onValueChange={setNikud}
           trackColor={{ false: colors.quietText, true: colors.primary }}

@@ -26,7 +26,7 @@ export function Loading() {
   const colors = useColors();
   return (
     <View style={styles.centred}>
-      <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.primary} />
+      <ActivityIndicator accessible accessibilityLabel={t("common.loading")} size="large" color={colors.primary} />
     </View>
   );
 }
