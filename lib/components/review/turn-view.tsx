@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import type { Grade } from "@/domain/wire/learner";
-import { readOut } from "@/lib/platform/read-out";
+import { moveFocusTo } from "@/lib/platform/focus";
 import { recordProblem } from "@/lib/problem-log";
 import type { ReviewSession, SessionState, Turn } from "@/lib/review/review-session";
 import { useReviewKeys } from "@/lib/review/use-review-keys";
@@ -36,7 +36,7 @@ export function TurnView({ session, state, turn }: { session: ReviewSession; sta
     // Both need the new layout, and asking for it before the frame would have it worked out twice.
     const frame = requestAnimationFrame(() => {
       scroller.current?.scrollTo({ y: 0, animated: false });
-      readOut(face.current);
+      if (face.current !== null) moveFocusTo(face.current);
     });
     return () => cancelAnimationFrame(frame);
   }, [turn.id, turn.revealed]);

@@ -32,7 +32,6 @@ const GLYPHS = {
   history: "history",
   expand: "chevron-down",
   collapse: "chevron-up",
-  next: "chevron-right",
   reveal: "eye",
   start: "arrow-right",
   undo: "undo",
@@ -44,7 +43,6 @@ const GLYPHS = {
   offline: "cloud-off-outline",
   refresh: "refresh",
   download: "download",
-  notice: "bell-outline",
   search: "magnify",
   delete: "trash-can-outline",
   streak: "fire",
@@ -54,8 +52,6 @@ const GLYPHS = {
   sync: "sync",
   more: "plus",
   less: "minus",
-  grouped: "format-list-group",
-  flat: "format-list-bulleted",
   copy: "content-copy",
 } as const;
 
