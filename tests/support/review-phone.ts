@@ -27,7 +27,11 @@ export async function openReviewPhone(api = new MemoryApi()) {
   const run = (text, params) =>
     disk.full && text === "COMMIT" ? Promise.reject(new Error("database or disk is full")) : driver.run(text, params);
 
-  const db = await openTestLearnerDb({ userId: tokens.userId, now: () => new Date(clock.time), driver: { ...driver, run } });
+  const db = await openTestLearnerDb({
+    userId: tokens.userId,
+    now: () => new Date(clock.time),
+    driver: { ...driver, run },
+  });
   const content = await openTestContentDb();
   const session = new Session(api, tokens, { storeTokens: async () => undefined, onEnd: () => undefined });
   const [opened, unreachable] = [new Set(), new Set()];

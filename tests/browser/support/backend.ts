@@ -8,12 +8,12 @@ import { promisify } from "node:util";
 const CLI = path.resolve("dist/cli.cjs");
 
 /** Runs the built `hebrew-learning serve` on a data folder of its own, which starts as a copy of `template`. */
-export async function startBackend({ template = undefined, samples = false } = {}) {
+export async function startBackend({ template = undefined } = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), "hebrew-learning-"));
   if (template) cpSync(template, dataDir, { recursive: true });
   const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: undefined, HOST: "127.0.0.1", PORT: "0" };
 
-  const server = spawn(process.execPath, [CLI, "serve", ...(samples ? ["--samples"] : [])], { env });
+  const server = spawn(process.execPath, [CLI, "serve"], { env });
   const exited = once(server, "exit");
   let output = "";
   const url = await new Promise<string>((resolve, reject) => {
