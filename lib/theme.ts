@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 
 const light = {
   primary: "#aa33ff",
@@ -51,7 +52,11 @@ export const HEBREW_FONT = { regular: "NotoSerifHebrew_400Regular", bold: "NotoS
 /** Leaves room for nikud above and below the letters. */
 export const HEBREW_LINE_HEIGHT = 1.7;
 
-const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+const systemScheme = () => (Appearance.getColorScheme() === "dark" ? "dark" : "light");
+
+/** One listener for the whole app, where `useColorScheme` would ask the system again for every word on a page. */
+const useScheme = create(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
 
 export function useColors(): Colors {
   return PALETTES[useScheme()];

@@ -30,6 +30,8 @@ interface Clip extends ClipOptions {
 export class ClipPlayer {
   /** The clips that could not be fetched or played. */
   readonly unavailable = createStore<ReadonlySet<string>>(() => new Set());
+  /** True from handing the speaker a clip until it no longer needs this thread to start it. */
+  readonly starting = createStore(() => false);
   private speaker: Speaker | undefined;
   private clip: Clip | undefined;
   private rate = 1;
@@ -73,6 +75,7 @@ export class ClipPlayer {
   /** Makes the speaker ahead of the first tap. */
   prepare(): Speaker {
     return (this.speaker ??= this.openSpeaker({
+      onStart: () => this.starting.setState(false, true),
       onFinish: () => this.onFinish(),
       onError: () => this.onError(),
     }));
@@ -109,6 +112,7 @@ export class ClipPlayer {
     try {
       if (clip.loaded) return this.prepare().resume();
       clip.loaded = true;
+      this.starting.setState(true, true);
       this.prepare().play(clip.uri, this.rateOf(clip));
       this.setUnavailable(clip.url, false);
     } catch (error) {
@@ -140,6 +144,7 @@ export class ClipPlayer {
   private end(end: ClipEnd): void {
     const ended = this.clip;
     this.clip = undefined;
+    this.starting.setState(false, true);
     ended?.onEnd?.(end);
   }
 

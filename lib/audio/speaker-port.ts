@@ -1,5 +1,6 @@
 /** What a platform's player reports. A report does not say which clip it is about, and may come late or twice. */
 export interface SpeakerListener {
+  onStart(): void;
   onFinish(): void;
   onError(): void;
 }

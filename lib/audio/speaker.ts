@@ -20,6 +20,8 @@ export const openSpeaker: OpenSpeaker = (listener) => {
       player.replace({ uri });
       setRate(rate);
       player.play();
+      // From here a native thread does the work.
+      listener.onStart();
     },
     pause: () => player.pause(),
     resume: () => player.play(),

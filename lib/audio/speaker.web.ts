@@ -3,6 +3,7 @@ import type { OpenSpeaker } from "./speaker-port";
 /** Not expo-audio, whose web player makes a new element for each clip. */
 export const openSpeaker: OpenSpeaker = (listener) => {
   const audio = new Audio();
+  audio.onplaying = () => listener.onStart();
   audio.onended = () => listener.onFinish();
   audio.onerror = () => listener.onError();
 
@@ -24,7 +25,7 @@ export const openSpeaker: OpenSpeaker = (listener) => {
     setRate,
     progress: () => ({ position: audio.currentTime, duration: audio.duration, playing: !audio.paused }),
     release() {
-      audio.onended = audio.onerror = null;
+      audio.onplaying = audio.onended = audio.onerror = null;
       audio.removeAttribute("src");
       audio.load();
     },

@@ -2,8 +2,8 @@ import { useEffect, useRef, type RefObject } from "react";
 import type { View } from "react-native";
 import { moveFocusTo } from "@/lib/platform/focus";
 
-/** Long enough for the view to be drawn, which a screen reader needs. */
-const SETTLE_MS = 150;
+/** Long enough for the whole view to be drawn, which a screen reader needs, and for quick taps to skip it. */
+const SETTLE_MS = 400;
 
 /** A ref for the view that a screen reader or keyboard should go to whenever `subject` changes. */
 export function useFocusOn(subject: unknown): RefObject<View | null> {

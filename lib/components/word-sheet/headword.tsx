@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode, type Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAfterSound } from "@/lib/audio/use-after-sound";
 import { EnglishText, HebrewText } from "../ui/text";
 
 interface HeadwordProps {
@@ -15,7 +16,7 @@ interface HeadwordProps {
 
 export function Headword({ hebrew, plain, translit, size, ref, children }: HeadwordProps) {
   // Buttons are slow to draw, and the word should not wait for them.
-  const speakers = useDeferredValue(children, null);
+  const speakers = useAfterSound(children);
   return (
     <View style={styles.row}>
       <View style={styles.spellings}>

@@ -1,19 +1,10 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import {
-  createContext,
-  memo,
-  use,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  type ReactNode,
-  type RefObject,
-} from "react";
+import { createContext, memo, use, useCallback, useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAfterSound } from "@/lib/audio/use-after-sound";
 import { onDismiss } from "@/lib/platform/dismiss";
 import { CORNER, themedStyles } from "@/lib/theme";
 import { IconButton } from "../ui/button";
@@ -39,6 +30,8 @@ interface SheetFrameProps {
 
 /** Carries the page past the sheet and its scroll view, which are slow to redraw. */
 const PageContext = createContext<SheetPage | undefined>(undefined);
+/** The page whose lead is already drawn. While that is an earlier one, it must be neither seen nor used. */
+const SettledPageContext = createContext<SheetPage | undefined>(undefined);
 
 /**
  * Covers the bottom of its parent and leaves the rest usable. While closed it waits in place, unseen,
@@ -48,6 +41,7 @@ export function SheetFrame({ page, height, onClose }: SheetFrameProps) {
   const styles = useStyles();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const open = page !== undefined;
+  const settled = useAfterSound(page);
 
   useFocusEffect(useCallback(() => (open ? onDismiss(onClose) : undefined), [open, onClose]));
   useEffect(() => {
@@ -58,7 +52,9 @@ export function SheetFrame({ page, height, onClose }: SheetFrameProps) {
   return (
     <View aria-hidden={!open} collapsable={false} style={open ? styles.open : styles.closed}>
       <PageContext value={page}>
-        <Sheet height={height} scroller={scroller} onClose={onClose} />
+        <SettledPageContext value={settled}>
+          <Sheet height={height} scroller={scroller} onClose={onClose} />
+        </SettledPageContext>
       </PageContext>
     </View>
   );
@@ -101,10 +97,9 @@ const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
 
 const Ground = () => <View style={useStyles().ground} />;
 
-/** The page whose lead is already drawn. While that is an earlier one, it must be neither seen nor used. */
 function useSettledPage() {
   const page = use(PageContext);
-  const settled = useDeferredValue(page);
+  const settled = use(SettledPageContext);
   return { page, settled, stale: settled?.id !== page?.id };
 }
 
