@@ -20,8 +20,8 @@ import { useSyncStatus } from "@/lib/stores/sync-status";
 import { createSyncJob } from "@/lib/sync/sync-job";
 import { storeSession, type StoredSession } from "./stored-session";
 
-/** Long enough to send a few quick edits together. */
-const PUSH_DELAY_MS = 1000;
+/** After the screen has drawn, and over before the learner is ready to grade the next card. */
+const PUSH_DELAY_MS = 200;
 
 /** What every learner on this phone shares. */
 export interface Device {
@@ -60,10 +60,10 @@ export async function openLearner(
     userId: tokens.userId,
     now: () => new Date(),
     newId: randomUUID,
-    onEdit() {
+    onEdit(tables) {
       announceChange("learner");
       sync.startIn(PUSH_DELAY_MS);
-      downloads.learnerChanged();
+      if (tables.includes("SavedWord")) downloads.learnerChanged();
     },
   };
   await loadPreferences(db);

@@ -63,7 +63,7 @@ export class Downloads {
     this.job.startIn(START_DELAY_MS);
   }
 
-  /** Cheap when no word was saved, so it can follow every edit and sync. */
+  /** Cheap when no word was saved, so it can follow every sync. */
   learnerChanged(): void {
     this.job.startIn(START_DELAY_MS);
   }

@@ -9,13 +9,14 @@ let finger: { x: number; y: number; held: boolean } | undefined;
  * A browser acts out a whole mouse before its click, which takes as long as drawing the answer. After a long press
  * that click would also land on whatever has opened under the finger.
  */
-export function promptPress(onPress: () => void, onLongPress: () => void) {
+export function promptPress(onPress: () => void, onLongPress?: () => void) {
+  function hold() {
+    if (finger !== undefined) finger.held = true;
+    onLongPress?.();
+  }
   return {
     onPress,
-    onLongPress() {
-      if (finger !== undefined) finger.held = true;
-      onLongPress();
-    },
+    onLongPress: onLongPress && hold,
     onTouchStart({ touches }: TouchEvent) {
       const only = touches.length === 1 ? touches[0] : undefined;
       finger = only && { x: only.clientX, y: only.clientY, held: false };

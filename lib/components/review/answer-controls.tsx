@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { previewWait } from "@/domain/replay";
 import { GRADES } from "@/domain/scheduler";
 import type { Card, Grade } from "@/domain/wire/learner";
+import { promptPress } from "@/lib/platform/prompt-press";
 import { intervalText } from "@/lib/review/time-text";
 import { CORNER, themedStyles } from "@/lib/theme";
 import { Touchable } from "../ui/touchable";
@@ -22,7 +23,7 @@ function GradeButton({ card, grade, onGrade }: { card: Card; grade: Grade; onGra
     <Touchable
       aria-label={t("review.gradeLabel", { grade: name, interval })}
       style={styles.grade}
-      onPress={() => onGrade(grade)}
+      {...promptPress(() => onGrade(grade))}
     >
       <FrameText size={16} bold color={GRADE_COLORS[grade]}>
         {name}

@@ -14,11 +14,15 @@ export async function edit(
   db: LearnerDb,
   plan: (sql: Reader) => RowEdit[] | Promise<RowEdit[]>,
 ): Promise<Map<string, Card>> {
+  let edits: RowEdit[] = [];
   const cards = await db.database.transaction(async (sql) => {
-    const edits = await plan(sql);
+    edits = await plan(sql);
     if (edits.length === 0) return [];
     const versions = await readVersions(sql, edits);
-    const ops = edits.map((change) => opOf(db, change, versions.get(addressOf(change))?.createdAt));
+    // A log is written once, so answering a card twice stores one review.
+    const ops = edits
+      .filter((change) => change.table !== "ReviewLog" || change.op === "delete" || !versions.has(addressOf(change)))
+      .map((change) => opOf(db, change, versions.get(addressOf(change))?.createdAt));
     const rebuilt = await rebuildCards(sql, await mergeOps(sql, ops, versions));
 
     // Each is newer than its stored row, so there is no version to compare with.
@@ -29,7 +33,7 @@ export async function edit(
     ]);
     return rebuilt;
   });
-  db.onEdit();
+  db.onEdit(edits.map(({ table }) => table));
   return new Map(cards.flatMap(({ wordId, card }) => (card === undefined ? [] : [[wordId, card]])));
 }
 

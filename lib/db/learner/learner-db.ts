@@ -1,3 +1,4 @@
+import type { SyncTable } from "@/domain/wire/sync";
 import type { Database } from "../database";
 
 /** One learner's own database, with the clock and ids that its edits use. */
@@ -7,5 +8,5 @@ export interface LearnerDb {
   now: () => Date;
   newId: () => string;
   /** Called after each committed edit made on this device. */
-  onEdit: () => void;
+  onEdit: (tables: SyncTable[]) => void;
 }

@@ -4,19 +4,15 @@ import type { Card, ReviewLog } from "@/domain/wire/learner";
 import { allParsed } from "../database";
 import { edit } from "./edit";
 import type { LearnerDb } from "./learner-db";
-import { readVersions } from "./synced-rows";
 
 /** The id is made when the card is shown, so that answering it twice stores one log. */
 export type Answer = Pick<ReviewLog, "id" | "savedWordId" | "grade" | "promptType">;
 
 /** Returns the card as it now stands, unless the answer was stored before or the word is no longer saved. */
 export async function recordAnswer(db: LearnerDb, answer: Answer): Promise<Card | undefined> {
-  const address = { table: "ReviewLog", rowId: answer.id } as const;
-  const cards = await edit(db, async (sql) => {
-    if ((await readVersions(sql, [address])).size > 0) return [];
-    const now = db.now();
-    return [{ ...address, op: "upsert", row: { ...answer, reviewedAt: now.toISOString(), localDay: localDay(now) } }];
-  });
+  const now = db.now();
+  const row = { ...answer, reviewedAt: now.toISOString(), localDay: localDay(now) };
+  const cards = await edit(db, () => [{ table: "ReviewLog", rowId: answer.id, op: "upsert", row }]);
   return cards.get(answer.savedWordId);
 }
 

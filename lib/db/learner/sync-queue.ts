@@ -39,11 +39,14 @@ export function applySyncReply(db: LearnerDb, reply: SyncReply): Promise<boolean
       await sql.run("UPDATE sync_ops SET rejection = ? WHERE id = ?", [message, id]);
     }
     if (reply.restarted) await queueEveryRow(sql);
-    const wordIds = await mergeOps(sql, reply.changes, await readVersions(sql, reply.changes));
+    // This phone's own ops come back as changes, and it has those already.
+    const own = new Set(reply.accepted);
+    const news = reply.changes.filter(({ id }) => !own.has(id));
+    const wordIds = news.length === 0 ? [] : await mergeOps(sql, news, await readVersions(sql, news));
     await rebuildDownloadedCards(sql, wordIds, reply.hasMore);
     await writeMeta(sql, "syncCursor", reply.cursor);
     await writeMeta(sql, "lastSyncAt", db.now().toISOString());
-    return reply.changes.some((change) => !reply.accepted.includes(change.id));
+    return news.length > 0;
   });
 }
 
