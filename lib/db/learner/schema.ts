@@ -31,9 +31,10 @@ export const LEARNER_MIGRATIONS = [
     due_at TEXT NOT NULL,
     json TEXT NOT NULL
   );
-  CREATE INDEX cards_by_due ON cards (due_at, saved_word_id, state);
+  -- The two orders hold all that a list filters by, so a search never reads the table itself.
+  CREATE INDEX cards_by_due ON cards (due_at, saved_word_id, state, lexeme_id, saved_at);
   CREATE INDEX cards_by_state ON cards (state, due_at);
-  CREATE INDEX cards_by_saving ON cards (saved_at, saved_word_id, state);
+  CREATE INDEX cards_by_saving ON cards (saved_at, saved_word_id, state, lexeme_id, due_at);
   CREATE INDEX cards_by_lexeme ON cards (lexeme_id, state);
 
   -- Words that came early in a long download, and get their cards when it ends.
