@@ -29,7 +29,7 @@ async function main(address = "http://127.0.0.1:3000"): Promise<void> {
     await press(/^Save/);
     await page.keyboard.press("Escape");
   }
-  await page.getByTestId("word").nth(17).click();
+  await page.getByTestId("word").nth(16).click();
   await shoot(page, "word");
   await page.keyboard.press("Escape");
   await press("Back");

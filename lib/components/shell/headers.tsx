@@ -2,13 +2,23 @@ import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { textSize } from "@/lib/platform/text-size";
 import { IconButton } from "../ui/button";
 import { EnglishText } from "../ui/text";
+
+/** Any larger, and a title would not fit between its buttons on a small phone. */
+const TITLE_SCALE = 1.5;
 
 function Title({ text }: { text: string | undefined }) {
   if (text === undefined) return <View style={styles.title} />;
   return (
-    <EnglishText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+    <EnglishText
+      variant="title"
+      role="heading"
+      numberOfLines={1}
+      maxFontSizeMultiplier={TITLE_SCALE}
+      style={styles.title}
+    >
       {text}
     </EnglishText>
   );
@@ -51,5 +61,5 @@ export function BackHeader({ title, children }: { title?: string; children?: Rea
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: 6, flexDirection: "row", alignItems: "center", gap: 4 },
-  title: { flex: 1 },
+  title: { flex: 1, fontSize: textSize(22, TITLE_SCALE) },
 });

@@ -76,6 +76,8 @@ const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
       enableDynamicSizing={false}
       enablePanDownToClose
       enableOverDrag={false}
+      // Otherwise it hides spare height below the screen, which a browser can scroll into view.
+      detached
       animateOnMount={false}
       accessible={false}
       accessibilityRole={null}
