@@ -97,7 +97,7 @@ test("nikud stays off after a restart with no connection", async () => {
 
 test("screens that Android rebuilds keep the learner who is already open", async () => {
   const { learner } = useSession.getState();
-  cleanup();
+  await act(async () => cleanup());
   renderRouter("./app");
   await saveFromTheArticle(3);
   expect(useSession.getState().learner === learner).toBe(true);
