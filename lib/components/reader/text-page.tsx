@@ -76,7 +76,7 @@ export const TextPage = memo(function TextPage({ item, lines, images, covered }:
         ListHeaderComponent={<View ref={attachOrigin} collapsable={false} />}
         initialNumToRender={firstScreenful(rows)}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={9}
         removeClippedSubviews={false}
         onScroll={() => scroller.hasReached(END_KEY) && session.finish()}
         onScrollToIndexFailed={({ index, averageItemLength }) => scroller.jumpTo(index * averageItemLength)}
