@@ -35,5 +35,7 @@ export async function swipeLeft(page, target) {
     await touch("touchMove", share);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(150);
   await touch("touchEnd", 0.2);
 }
