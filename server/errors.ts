@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 import { ACCOUNT_DELETED } from "@/domain/wire/account";
 import { isOutage } from "./store/outage";
+import { StorageFull } from "./store/sync";
 
 const OUTAGE_RETRY_SECONDS = 5;
 
@@ -20,9 +21,9 @@ export class Refusal extends Error {
 export const notFound = (what: string) => new Refusal(404, "not_found", `There is no such ${what}.`);
 export const accountDeleted = () => new Refusal(401, ACCOUNT_DELETED, "This account has been deleted.");
 
-export function rateLimited(milliseconds: number): Refusal {
+export function rateLimited(milliseconds: number, what = "attempts"): Refusal {
   const minutes = Math.max(1, Math.ceil(milliseconds / 60_000));
-  const message = `Too many attempts. Try again in ${minutes === 1 ? "a minute" : `${minutes} minutes`}.`;
+  const message = `Too many ${what}. Try again in ${minutes === 1 ? "a minute" : `${minutes} minutes`}.`;
   return new Refusal(429, "rate_limited", message, Math.ceil(milliseconds / 1000));
 }
 
@@ -35,6 +36,9 @@ export function describeIssue({ issues: [issue] }: z.ZodError): string {
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof StorageFull) {
+    return new Refusal(413, "storage_full", "This account is full, so new changes stay on this device.");
+  }
   const { statusCode = 500 } = error;
   if (statusCode === 413) {
     return new Refusal(413, "too_large", `The body is over the limit of ${request.routeOptions.bodyLimit} bytes.`);

@@ -15,7 +15,8 @@ interface Claims {
 }
 
 const REFRESH_TOKEN = /^([\da-f-]{36})\.([\w-]{22})\.[\w-]{43}$/;
-const REMEMBERED_SIGNATURES = 5000;
+/** More than the learners that one process serves within a token's life, in about 25 MB. */
+const REMEMBERED_SIGNATURES = 50_000;
 
 /** Everything that is made from the signing secret. Times are in milliseconds. */
 export class Tokens {

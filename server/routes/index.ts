@@ -1,3 +1,4 @@
+import { callLimit } from "../call-limit";
 import type { Context, Routes } from "../context";
 import { authRoutes } from "./auth";
 import { contentRoutes } from "./content";
@@ -6,6 +7,9 @@ import { learnerRoutes } from "./learner";
 import { mediaRoutes } from "./media";
 
 export async function apiRoutes(app: Routes, context: Context): Promise<void> {
+  const { sessions, rateLimits, now } = context;
+  const countCall = rateLimits === false ? undefined : callLimit(rateLimits.learnerPerMinute, now);
+
   healthRoutes(app, context);
   mediaRoutes(app, context);
   await app.register((scope: Routes) => authRoutes(scope, context));
@@ -14,7 +18,8 @@ export async function apiRoutes(app: Routes, context: Context): Promise<void> {
     signedIn.decorateRequest("caller");
     // Before the body is read, so that a stranger cannot make us parse a large one.
     signedIn.addHook("onRequest", async (request) => {
-      request.caller = await context.sessions.authenticate(request.headers.authorization);
+      request.caller = await sessions.authenticate(request.headers.authorization);
+      countCall?.(request.caller.key);
     });
     contentRoutes(signedIn, context);
     learnerRoutes(signedIn, context);

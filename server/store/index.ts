@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { sql } from "kysely";
+import { LEARNER_BYTES } from "../limits";
 import { AccountStore } from "./accounts";
 import { backUp } from "./backup";
 import { ContentStore } from "./content";
@@ -22,6 +23,8 @@ export interface StoreOptions {
   durable?: boolean;
   /** Refuses to start a new SQLite file, so that a mistyped folder is noticed. */
   mustExist?: boolean;
+  /** The most that one learner may store. */
+  learnerBytes?: number;
 }
 
 export interface Store {
@@ -60,7 +63,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   try {
     connection = await connect(options);
     await migrate(connection);
-    return storeOn(connection);
+    return storeOn(connection, options);
   } catch (error) {
     await connection?.db.destroy();
     // The URL itself is never shown, since it may hold a password.
@@ -70,7 +73,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   }
 }
 
-function storeOn(connection: Connection): Store {
+function storeOn(connection: Connection, { learnerBytes = LEARNER_BYTES }: StoreOptions): Store {
   const { db } = connection;
   const content = new ContentStore(db);
   return {
@@ -80,7 +83,7 @@ function storeOn(connection: Connection): Store {
     accounts: new AccountStore(connection),
     passwordAttempts: new PasswordAttemptStore(db),
     sessions: new SessionStore(connection),
-    sync: new SyncStore(connection),
+    sync: new SyncStore(connection, learnerBytes),
     signingSecret: () => signingSecret(db),
     backUp: (file) => backUp(connection, file),
     ping: async () => void (await sql`select 1`.execute(db)),

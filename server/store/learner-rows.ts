@@ -1,16 +1,10 @@
-import { sql } from "kysely";
-import type { RowVersion } from "@/domain/row-version";
 import type { SyncOp } from "@/domain/wire/sync";
 import { withinBudget } from "./batches";
-import type { Connection, LearnerRow, Queries } from "./tables";
+import type { LearnerRow } from "./history";
+import type { Queries } from "./tables";
 
 const PAGE_ROWS = 1000;
 const PAGE_CHARACTERS = 1024 * 1024;
-
-type RowName = Pick<SyncOp, "table" | "rowId">;
-export type StoredVersion = RowVersion & { sequence: number };
-
-export const keyOf = ({ table, rowId }: RowName) => `${table} ${rowId}`;
 
 function opOf(row: LearnerRow): SyncOp {
   const op = { id: row.op_id, table: row.table_name, rowId: row.row_id, op: row.op, createdAt: row.created_at };
@@ -31,23 +25,6 @@ export function rowOf(op: SyncOp, learner: number, sequence: number): LearnerRow
 }
 
 const rowsOf = (db: Queries, learner: number) => db.selectFrom("learner_rows").where("learner", "=", learner);
-
-/** By `keyOf`. */
-export async function storedVersions({ db, engine }: Connection, learner: number, names: RowName[]) {
-  // Left to itself, SQLite reads the learner's whole history instead.
-  const byRow = sql<LearnerRow>`(select * from learner_rows ${sql.raw(engine === "sqlite" ? "indexed by learner_rows_row" : "")})`;
-  const rows = await db
-    .selectFrom(byRow.as("stored"))
-    .where("learner", "=", learner)
-    .select(["table_name", "row_id", "op_id as id", "op", "created_at as createdAt", "sequence"])
-    .where(
-      "row_id",
-      "in",
-      names.map(({ rowId }) => rowId),
-    )
-    .execute();
-  return new Map<string, StoredVersion>(rows.map((row) => [keyOf({ table: row.table_name, rowId: row.row_id }), row]));
-}
 
 export async function opsAt(db: Queries, learner: number, sequences: number[]): Promise<SyncOp[]> {
   if (sequences.length === 0) return [];

@@ -44,6 +44,20 @@ function migrations(engine: Connection["engine"]): string[][] {
         learner integer not null, sequence bigint not null, mark integer not null,
         primary key (learner, sequence)) ${clustered}`,
     ],
+    [
+      `alter table learners add column stored_bytes bigint not null default 0`,
+      `update learners set stored_bytes =
+        (select coalesce(sum(64 + octet_length(row_id) + octet_length(op_id) + coalesce(octet_length(body), 0)), 0)
+         from learner_rows where learner = key) + 16 * (select count(*) from history_marks where learner = key)`,
+      ...(engine === "sqlite"
+        ? [
+            `drop index learner_rows_row`,
+            `alter table learner_rows add column name_hash integer not null default 0`,
+            `update learner_rows set name_hash = name_hash_of(table_name, row_id)`,
+            `create index learner_rows_name on learner_rows (learner, name_hash)`,
+          ]
+        : []),
+    ],
   ];
 }
 

@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { Kysely, PostgresDialect, type CompiledQuery } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
+import { postgresHistory } from "./postgres-history";
 import type { Connection, Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -42,14 +43,16 @@ export function connectPostgres(databaseUrl: string): Connection {
   const ignore = () => undefined;
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
 
-  return {
+  const connection: Connection = {
     engine: "postgres",
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
     prepare:
       <Row>(name: string, query: CompiledQuery<Row>) =>
       async (...values) =>
         (await pool.query({ name, text: query.sql, values })).rows as Row[],
+    history: () => postgresHistory(connection),
     copyTo: (file) => dump(databaseUrl, file),
     scrub: () => Promise.resolve(),
   };
+  return connection;
 }

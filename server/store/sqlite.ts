@@ -11,6 +11,8 @@ import {
   type DatabaseConnection,
   type SqliteDatabase,
 } from "kysely";
+import type { RowName } from "./history";
+import { nameHashOf, sqliteHistory } from "./sqlite-history";
 import type { Connection, Tables } from "./tables";
 
 export const DATABASE_FILE = "hebrew-learning.db";
@@ -86,10 +88,12 @@ export async function connectSqlite(
   database.pragma(`synchronous = ${durable ? "full" : "off"}`);
   database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   database.pragma("secure_delete = on");
+  // Only a migration calls it, so the file stays usable with any SQLite tool.
+  database.function("name_hash_of", (table: RowName["table"], rowId: string) => nameHashOf({ table, rowId }));
 
   const dialect = Object.assign(new SqliteDialect({ database }), { createDriver: () => new EagerLockDriver(database) });
   const db = new Kysely<Tables>({ dialect });
-  return {
+  const connection: Connection = {
     engine: "sqlite",
     db,
     prepare<Row>(_name: string, query: CompiledQuery<Row>) {
@@ -100,7 +104,9 @@ export async function connectSqlite(
           ? (await db.executeQuery<Row>({ ...query, parameters })).rows
           : statement.all(parameters);
     },
+    history: () => sqliteHistory(connection, database),
     copyTo: async (target) => void (await sql`vacuum into ${target}`.execute(db)),
     scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
   };
+  return connection;
 }

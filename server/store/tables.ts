@@ -1,5 +1,5 @@
 import type { CompiledQuery, Generated, Kysely } from "kysely";
-import type { SyncOp, SyncTable } from "@/domain/wire/sync";
+import type { History, LearnerRow } from "./history";
 
 /** SQLite has no booleans, so both databases use numbers. */
 export type Flag = 0 | 1;
@@ -32,18 +32,6 @@ export interface FeedHead {
   next_release_day: string | null;
 }
 
-export interface LearnerRow {
-  learner: number;
-  sequence: number;
-  table_name: SyncTable;
-  row_id: string;
-  op_id: string;
-  op: SyncOp["op"];
-  created_at: string;
-  /** JSON; null in a tombstone. */
-  body: string | null;
-}
-
 export interface Tables {
   schema_version: { version: number };
   secrets: { name: string; value: string };
@@ -58,6 +46,7 @@ export interface Tables {
     password_hash: string;
     sequence: Generated<number>;
     mark: Generated<number>;
+    stored_bytes: Generated<number>;
   };
   closed_accounts: { digest: string };
   sessions: { id: string; learner: number; token_digest: string; previous_digest: string | null; expires_at: number };
@@ -74,6 +63,8 @@ export interface Connection {
   db: Queries;
   /** For a query that runs so often that building and planning it each time would show. */
   prepare<Row>(name: string, query: CompiledQuery<Row>): (...parameters: unknown[]) => Promise<Row[]>;
+  /** For use once the schema is up to date. */
+  history(): History;
   /** Writes a consistent copy to a new file, while others go on writing. */
   copyTo(file: string): Promise<void>;
   /** Clears deleted rows out of the files that still hold them, where the engine allows. */

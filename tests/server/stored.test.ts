@@ -2,11 +2,13 @@ import { copyFileSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { sql } from "kysely";
 import { openStore } from "@/server/store";
+import { bytesOf, MARK_BYTES } from "@/server/store/history";
 import { DATABASE_FILE } from "@/server/store/sqlite";
 import { createTestDatabase, TEST_DATABASE_URL } from "../support/test-server";
 import { clientFor } from "./support/client";
 import { everyRow, withTables } from "./support/database";
 import { afterTest, serve } from "./support/fixture";
+import { deletion } from "./support/ops";
 
 /** Databases as earlier releases left them, each beside what its devices knew. Add one for each schema; change none. */
 const STORED = path.join(__dirname, "stored");
@@ -37,6 +39,13 @@ test.each(samples)("%s opens whole", async (sample) => {
   expect(await (await fetch(server.url + clip)).text()).toBe("sound");
   clock.advance(86_400);
   expect((await phone.feed(known.feed.cursor)).items).toMatchObject([{ id: "tomorrow" }]);
+
+  const tombstones = known.history.map((op) => deletion(op, "2030-01-01T00:00:00.000Z"));
+  await phone.sync(tombstones);
+  expect(await phone.history()).toEqual(tombstones);
+  const { learners, learner_rows: rows, history_marks: marks } = await everyRow(database);
+  const bytes = rows.reduce((sum, row) => sum + bytesOf(row), marks.length * MARK_BYTES);
+  expect(learners).toContainEqual(expect.objectContaining({ id: known.userId, stored_bytes: bytes }));
 });
 
 test("a database from a newer release is refused, and left as it was", async () => {

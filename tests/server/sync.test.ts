@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { MAX_SENTENCE_LENGTH } from "@/domain/wire/learner";
 import { MAX_OPS_PER_CALL } from "@/domain/wire/sync";
+import { nameHashOf } from "@/server/store/sqlite-history";
 import { learnerOn, serve } from "./support/fixture";
 import { card, deletion, everyKindOfRow, NOON, review, reviews, savedWord, settings } from "./support/ops";
 
@@ -29,6 +30,15 @@ test("a repeated op is accepted, stored once, and not sent to other devices agai
   expect((await learner.sync([op])).accepted).toEqual([op.id]);
   expect(await learner.history()).toEqual([op]);
   expect((await learner.sync([], cursor)).changes).toEqual([]);
+});
+
+test("two rows whose names share a hash stay two rows", async () => {
+  const { learner } = await serve();
+  const [one, other] = ["notice-2759", "notice-149020"].map((rowId) => deletion({ table: "NoticeSeen", rowId }));
+  expect(nameHashOf(one)).toBe(nameHashOf(other));
+  const newer = deletion(one, LATER);
+  for (const op of [one, other, newer]) await learner.sync([op]);
+  expect(await learner.history()).toEqual([other, newer]);
 });
 
 test("a losing op is accepted, and answered with the winner even from behind the cursor", async () => {
