@@ -10,6 +10,7 @@ import { markRead } from "@/lib/db/learner/marks";
 import type { WordStates } from "@/lib/hooks/use-word-states";
 import { showProblem, showToast } from "@/lib/toasts";
 import { createClipWarmer } from "./clip-warmer";
+import { Highlights } from "./highlights";
 import { clipFor, lookUp, type Lookup, type Occurrence } from "./occurrence";
 
 interface ReaderState {
@@ -31,6 +32,9 @@ export function createReaderSession({ media, db }: Learner, { item, lines, entri
     wordStates: {},
   }));
 
+  const highlights = new Highlights();
+  store.subscribe(({ tapped }, before) => tapped !== before.tapped && highlights.moveTo(tapped));
+
   let finished = false;
   function finish() {
     if (finished) return;
@@ -48,6 +52,7 @@ export function createReaderSession({ media, db }: Learner, { item, lines, entri
 
   return {
     store,
+    highlights,
     narrator,
     finish,
     warm: createClipWarmer(media),

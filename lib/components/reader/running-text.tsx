@@ -1,8 +1,8 @@
-import { Fragment, useMemo } from "react";
+import { Fragment, memo, useMemo } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import type { Line } from "@/lib/db/content/records";
 import { textSize } from "@/lib/platform/text-size";
-import { expressionTokens } from "@/lib/reader/occurrence";
+import { UNLAYERED } from "@/lib/platform/unlayered";
 import { useReaderState } from "@/lib/reader/reader-session";
 import { typeset, type Cluster, type Piece } from "@/lib/reader/typeset";
 import { usePreferences } from "@/lib/stores/preferences";
@@ -13,12 +13,10 @@ import { LEFT_TO_RIGHT, Word, type Face } from "./word";
 const HALF_SPACE = textSize(4 * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE));
 
 /** A sentence as words that can be tapped, wrapping from the right. */
-export function RunningText({ line, face }: { line: Line; face: Face }) {
+export const RunningText = memo(function RunningText({ line, face }: { line: Line; face: Face }) {
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
-  const tapped = useReaderState((state) => (state.tapped?.line === line ? state.tapped : undefined));
   const states = useReaderState((state) => state.wordStates);
   const clusters = useMemo(() => typeset(line.tokens, nikudOn), [line, nikudOn]);
-  const highlighted = tapped === undefined ? [] : expressionTokens(tapped);
 
   function renderPiece({ text, token }: Piece, key: number, leftToRight: boolean, padLeft: number, padRight: number) {
     if (token === undefined) {
@@ -30,15 +28,14 @@ export function RunningText({ line, face }: { line: Line; face: Face }) {
           selectable={false}
           {...face}
           {...(leftToRight && LEFT_TO_RIGHT)}
-          style={[padding, leftToRight && styles.leftToRight]}
+          style={[styles.mark, padding, leftToRight && styles.leftToRight]}
         >
           {leftToRight ? text : RIGHT_TO_LEFT_MARK + text}
         </HebrewText>
       );
     }
-    const highlight = token === tapped?.token ? "tapped" : highlighted.includes(token) ? "partner" : undefined;
     const state = states[token.expressionId ?? ""] ?? states[token.lexemeId ?? ""];
-    return <Word key={key} {...{ line, token, text, face, leftToRight, highlight, state, padLeft, padRight }} />;
+    return <Word key={key} {...{ line, token, text, face, leftToRight, state, padLeft, padRight }} />;
   }
 
   function renderCluster(cluster: Cluster, key: number) {
@@ -68,10 +65,11 @@ export function RunningText({ line, face }: { line: Line; face: Face }) {
       {clusters.map(renderCluster)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  fromRight: { maxWidth: "100%", flexDirection: "row-reverse", flexWrap: "wrap" },
-  fromLeft: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+  fromRight: { ...UNLAYERED, maxWidth: "100%", flexDirection: "row-reverse", flexWrap: "wrap" },
+  fromLeft: { ...UNLAYERED, maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+  mark: UNLAYERED,
   leftToRight: { writingDirection: "ltr" },
 });

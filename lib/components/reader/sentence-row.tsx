@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { useIsPlayable } from "@/lib/audio/player";
 import type { Line } from "@/lib/db/content/records";
+import { UNLAYERED } from "@/lib/platform/unlayered";
 import { useReaderSession, useReaderState } from "@/lib/reader/reader-session";
 import { CORNER, themedStyles, useColors } from "@/lib/theme";
 import { IconButton } from "../ui/button";
@@ -52,6 +53,7 @@ export const SentenceRow = memo(function SentenceRow({ line, index }: { line: Li
 
 const useStyles = themedStyles((colors) => ({
   row: {
+    ...UNLAYERED,
     marginHorizontal: 6,
     paddingLeft: 6,
     paddingVertical: 3,
@@ -61,7 +63,7 @@ const useStyles = themedStyles((colors) => ({
   },
   paragraph: { marginTop: 20 },
   current: { backgroundColor: colors.page },
-  icon: { marginLeft: -4 },
-  texts: { flex: 1 },
+  icon: { ...UNLAYERED, marginLeft: -4 },
+  texts: { ...UNLAYERED, flex: 1 },
   translation: { paddingHorizontal: 4, paddingBottom: 10, textAlign: "right" },
 }));

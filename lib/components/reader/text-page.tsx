@@ -14,12 +14,19 @@ interface TextPageProps extends Pick<Reading, "item" | "lines" | "images"> {
   covered: number;
 }
 
+/** Rows above the screen change height when they are drawn again after a reflow. A browser allows for that unasked. */
+const STEADY = { minIndexForVisible: 0 };
+
 /** Scrolls for the tapped word and for play-all, and holds the reading place when the text reflows. */
 function useSteering(scroller: PageScroller, rows: Row[], covered: number) {
   const { store, narrator } = useReaderSession();
   const nikudOn = usePreferences((preferences) => preferences.nikudOn);
   const translateAll = useReaderState((state) => state.translateAll);
-  useLayoutEffect(() => scroller.restorePlace(), [scroller, nikudOn, translateAll]);
+  // The platform keeps the top row still as it applies the reflow. Moving the page sooner would count that twice.
+  useLayoutEffect(() => {
+    const frame = requestAnimationFrame(() => scroller.restorePlace());
+    return () => cancelAnimationFrame(frame);
+  }, [scroller, nikudOn, translateAll]);
 
   useEffect(() => {
     const notePlace = () => scroller.notePlace(store.getState().tapped?.view);
@@ -78,6 +85,7 @@ export const TextPage = memo(function TextPage({ item, lines, images, covered }:
         maxToRenderPerBatch={3}
         windowSize={9}
         removeClippedSubviews={false}
+        maintainVisibleContentPosition={STEADY}
         onScroll={() => scroller.hasReached(END_KEY) && session.finish()}
         onScrollToIndexFailed={({ index, averageItemLength }) => scroller.jumpTo(index * averageItemLength)}
       />

@@ -1,10 +1,11 @@
 import { t } from "i18next";
-import { createRef, memo, useState } from "react";
+import { createRef, memo, useCallback, useState, useSyncExternalStore } from "react";
 import { Pressable, type View } from "react-native";
 import type { Token } from "@/domain/wire/content";
 import type { CardState } from "@/domain/wire/learner";
 import type { Line } from "@/lib/db/content/records";
 import { promptPress } from "@/lib/platform/prompt-press";
+import { UNLAYERED } from "@/lib/platform/unlayered";
 import { useReaderSession } from "@/lib/reader/reader-session";
 import { themedStyles } from "@/lib/theme";
 import { HebrewText, MARKED_AS_HEBREW } from "../ui/text";
@@ -22,8 +23,6 @@ interface WordProps {
   text: string;
   face: Face;
   leftToRight: boolean;
-  /** "partner" is another word of the tapped word's expression. */
-  highlight: "tapped" | "partner" | undefined;
   state: CardState | undefined;
   /** Half a space on each side is part of the target, so that no tap falls between two words. */
   padLeft: number;
@@ -32,20 +31,15 @@ interface WordProps {
 
 export const LEFT_TO_RIGHT = { lang: "en", dir: "ltr", accessibilityLanguage: "en" };
 
-export const Word = memo(function Word({
-  line,
-  token,
-  text,
-  face,
-  leftToRight,
-  highlight,
-  state,
-  padLeft,
-  padRight,
-}: WordProps) {
+export const Word = memo(function Word({ line, token, text, face, leftToRight, state, padLeft, padRight }: WordProps) {
   const session = useReaderSession();
   const styles = useStyles();
   const [view] = useState(createRef<View>);
+  const [actions] = useState(() => [{ name: "longpress", label: t("reader.openSentence") }]);
+  const highlight = useSyncExternalStore(
+    useCallback((onChange) => session.highlights.watch(token, onChange), [session, token]),
+    () => session.highlights.of(token),
+  );
   const standing = state === undefined ? undefined : state === "mastered" ? "mastered" : "saved";
   const note = standing && t(`reader.underlines.${standing}`);
   // A number is read out in Hebrew, though it is written from the left.
@@ -62,7 +56,7 @@ export const Word = memo(function Word({
       aria-expanded={highlight === "tapped" ? true : undefined}
       delayLongPress={LONG_PRESS_MS}
       {...promptPress(() => session.tapWord({ line, token }, view.current), hold)}
-      accessibilityActions={[{ name: "longpress", label: t("reader.openSentence") }]}
+      accessibilityActions={actions}
       onAccessibilityAction={hold}
       style={({ pressed }) => [
         styles.word,
@@ -75,7 +69,7 @@ export const Word = memo(function Word({
         {...language}
         selectable={false}
         color={highlight === "tapped" ? "primaryText" : "text"}
-        style={styles[standing ?? "unsaved"]}
+        style={[styles.text, standing !== undefined && styles[standing]]}
       >
         {text}
       </HebrewText>
@@ -84,9 +78,9 @@ export const Word = memo(function Word({
 });
 
 const useStyles = themedStyles((colors) => ({
-  word: { maxWidth: "100%", borderRadius: 6 },
+  word: { ...UNLAYERED, maxWidth: "100%", borderRadius: 6 },
   highlighted: { backgroundColor: colors.primaryTint },
-  unsaved: { borderBottomWidth: 2, borderColor: "transparent" },
-  saved: { borderBottomWidth: 2, borderColor: colors.accent },
-  mastered: { borderBottomWidth: 2, borderColor: colors.success },
+  text: { ...UNLAYERED, borderBottomWidth: 2, borderColor: "transparent" },
+  saved: { borderColor: colors.accent },
+  mastered: { borderColor: colors.success },
 }));

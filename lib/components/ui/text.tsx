@@ -1,6 +1,6 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { textSize } from "@/lib/platform/text-size";
-import { HEBREW_FONT, HEBREW_LINE_HEIGHT, MAX_TEXT_SCALE, useColors, type Colors } from "@/lib/theme";
+import { HEBREW_FONT, HEBREW_LINE_HEIGHT, MAX_TEXT_SCALE, themedStyles, type Colors } from "@/lib/theme";
 
 interface EnglishTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -8,14 +8,8 @@ interface EnglishTextProps extends TextProps {
 }
 
 export function EnglishText({ variant = "body", color = "text", style, ...props }: EnglishTextProps) {
-  const colors = useColors();
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      {...props}
-      style={[variants[variant], { color: colors[color] }, style]}
-    />
-  );
+  const inks = useInks();
+  return <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} style={[variants[variant], inks[color], style]} />;
 }
 
 interface HebrewTextProps extends TextProps {
@@ -32,19 +26,25 @@ export const RIGHT_TO_LEFT_MARK = "\u200F";
 const LATIN_BEFORE_HEBREW = /^[^a-z\u05D0-\u05EA]*[a-z].*[\u05D0-\u05EA]/i;
 
 export function HebrewText({ size = 22, bold = false, color = "text", style, children, ...props }: HebrewTextProps) {
-  const colors = useColors();
-  const face = {
-    color: colors[color],
-    fontFamily: bold ? HEBREW_FONT.bold : HEBREW_FONT.regular,
-    fontSize: textSize(size),
-    lineHeight: textSize(size * HEBREW_LINE_HEIGHT),
-  };
+  const inks = useInks();
+  const face = [bold ? styles.bold : styles.regular, hebrewSize(size), inks[color]];
   return (
     <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...MARKED_AS_HEBREW} {...props} style={[styles.hebrew, face, style]}>
       {typeof children === "string" && LATIN_BEFORE_HEBREW.test(children) ? RIGHT_TO_LEFT_MARK + children : children}
     </Text>
   );
 }
+
+// Texts come by the hundred, and a style from a sheet is worked out once, where an inline one is on every render.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const hebrewSizes: Record<number, TextStyle> = {};
+const hebrewSize = (size: number) =>
+  (hebrewSizes[size] ??= StyleSheet.create({
+    face: { fontSize: textSize(size), lineHeight: textSize(size * HEBREW_LINE_HEIGHT) },
+  }).face);
 
 const variants = StyleSheet.create({
   title: { fontSize: textSize(22), fontWeight: "700" },
@@ -57,4 +57,6 @@ const variants = StyleSheet.create({
 
 const styles = StyleSheet.create({
   hebrew: { writingDirection: "rtl", textAlign: "right" },
+  regular: { fontFamily: HEBREW_FONT.regular },
+  bold: { fontFamily: HEBREW_FONT.bold },
 });

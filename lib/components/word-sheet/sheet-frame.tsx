@@ -1,6 +1,16 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { createContext, memo, use, useCallback, useEffect, useRef, type ReactNode, type RefObject } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,7 +38,8 @@ interface SheetFrameProps {
   onClose: () => void;
 }
 
-/** Carries the page past the sheet and its scroll view, which are slow to redraw. */
+// These carry the page past the sheet and its scroll view, which are slow to redraw, to the parts that show it.
+const OpenContext = createContext(false);
 const PageContext = createContext<SheetPage | undefined>(undefined);
 /** The page whose lead is already drawn. While that is an earlier one, it must be neither seen nor used. */
 const SettledPageContext = createContext<SheetPage | undefined>(undefined);
@@ -38,66 +49,81 @@ const SettledPageContext = createContext<SheetPage | undefined>(undefined);
  * so that a tap draws the answer in the next frame rather than after a mount and a slide.
  */
 export function SheetFrame({ page, height, onClose }: SheetFrameProps) {
-  const styles = useStyles();
-  const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const open = page !== undefined;
-  const settled = useAfterSound(page);
-
-  useFocusEffect(useCallback(() => (open ? onDismiss(onClose) : undefined), [open, onClose]));
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: 0, animated: false }));
-    return () => cancelAnimationFrame(frame);
-  }, [page?.id]);
-
   return (
-    <View aria-hidden={!open} collapsable={false} style={open ? styles.open : styles.closed}>
+    <OpenContext value={page !== undefined}>
       <PageContext value={page}>
-        <SettledPageContext value={settled}>
-          <Sheet height={height} scroller={scroller} onClose={onClose} />
+        <SettledPageContext value={useAfterSound(page)}>
+          <Sheet height={height} onClose={onClose} />
         </SettledPageContext>
       </PageContext>
-    </View>
+    </OpenContext>
   );
 }
 
-type SheetProps = Omit<SheetFrameProps, "page"> & { scroller: RefObject<BottomSheetScrollViewMethods | null> };
+type Closable = Pick<SheetFrameProps, "onClose">;
 
-const Sheet = memo(function Sheet({ height, scroller, onClose }: SheetProps) {
+const Sheet = memo(function Sheet({ height, onClose }: Omit<SheetFrameProps, "page">) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
   function onSwipedAway() {
     onClose();
     requestAnimationFrame(() => sheet.current?.snapToIndex(0, AT_ONCE));
   }
   return (
-    <BottomSheet
-      ref={sheet}
-      snapPoints={[height]}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      enableOverDrag={false}
-      // Otherwise it hides spare height below the screen, which a browser can scroll into view.
-      detached
-      animateOnMount={false}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={Ground}
-      handleComponent={null}
-      onClose={onSwipedAway}
-    >
-      {/* Part of the content, since a quick finger leaves a handle this thin before a drag has begun. */}
-      <View style={styles.handle} />
-      <Page onClose={onClose}>
-        <BottomSheetScrollView ref={scroller} contentContainerStyle={styles.body}>
-          <Body />
-        </BottomSheetScrollView>
-      </Page>
-    </BottomSheet>
+    <Veil onClose={onClose}>
+      <BottomSheet
+        ref={sheet}
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableOverDrag={false}
+        // Otherwise it hides spare height below the screen, which a browser can scroll into view.
+        detached
+        animateOnMount={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Ground}
+        handleComponent={null}
+        onClose={onSwipedAway}
+      >
+        {/* Part of the content, since a quick finger leaves a handle this thin before a drag has begun. */}
+        <View style={styles.handle} />
+        <Panel label={t("wordSheet.label")} onClose={onClose}>
+          <BottomSheetScrollView ref={scroller} contentContainerStyle={styles.body}>
+            <Body scroller={scroller} />
+          </BottomSheetScrollView>
+          <Footer onClose={onClose} />
+        </Panel>
+      </BottomSheet>
+    </Veil>
   );
 });
 
 const Ground = () => <View style={useStyles().ground} />;
+
+function Veil({ onClose, children }: PropsWithChildren<Closable>) {
+  const styles = useStyles();
+  const open = use(OpenContext);
+  useFocusEffect(useCallback(() => (open ? onDismiss(onClose) : undefined), [open, onClose]));
+  return (
+    <View aria-hidden={!open} collapsable={false} style={open ? styles.open : styles.closed}>
+      {children}
+    </View>
+  );
+}
+
+function Panel({ label, onClose, children }: PropsWithChildren<Closable & { label: string }>) {
+  const styles = useStyles();
+  const whileOpen = use(OpenContext) && ({ testID: "word-sheet", role: "dialog", "aria-label": label } as const);
+  return (
+    <View {...whileOpen} collapsable={false} onAccessibilityEscape={onClose} style={styles.page}>
+      {children}
+    </View>
+  );
+}
 
 function useSettledPage() {
   const page = use(PageContext);
@@ -105,9 +131,13 @@ function useSettledPage() {
   return { page, settled, stale: settled?.id !== page?.id };
 }
 
-function Body() {
+function Body({ scroller }: { scroller: RefObject<BottomSheetScrollViewMethods | null> }) {
   const styles = useStyles();
   const { page, settled, stale } = useSettledPage();
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: 0, animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [scroller, page?.id]);
   return (
     <>
       {page?.lead}
@@ -118,16 +148,11 @@ function Body() {
   );
 }
 
-function Page({ onClose, children }: { onClose: () => void; children: ReactNode }) {
-  const { t } = useTranslation();
+function Footer({ onClose }: Closable) {
   const styles = useStyles();
-  const { page, settled, stale } = useSettledPage();
-  const whileOpen = { testID: "word-sheet", role: "dialog", "aria-label": t("wordSheet.label") } as const;
+  const { settled, stale } = useSettledPage();
   return (
-    <View {...(page && whileOpen)} collapsable={false} onAccessibilityEscape={onClose} style={styles.page}>
-      {children}
-      <View style={stale && styles.untouchable}>{settled && <Dock actions={settled.actions} onClose={onClose} />}</View>
-    </View>
+    <View style={stale && styles.untouchable}>{settled && <Dock actions={settled.actions} onClose={onClose} />}</View>
   );
 }
 
