@@ -13,6 +13,8 @@ void i18next.use(initReactI18next).init({
   lng: getLocales()[0].languageTag,
   fallbackLng: "en-US",
   resources: { "en-US": { translation: english } },
+  // Otherwise each string is also looked for under the bare language, which has none.
+  load: "currentOnly",
   initAsync: false,
   showSupportNotice: false,
   // React already keeps text as text.

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { previewWait } from "@/domain/replay";
@@ -5,14 +6,14 @@ import { GRADES } from "@/domain/scheduler";
 import type { Card, Grade } from "@/domain/wire/learner";
 import { promptPress } from "@/lib/platform/prompt-press";
 import { intervalText } from "@/lib/review/time-text";
-import { CORNER, themedStyles } from "@/lib/theme";
+import { CORNER, themedStyles, TOUCH_TARGET } from "@/lib/theme";
 import { Touchable } from "../ui/touchable";
 import { FrameText, useFrameScale } from "./frame-text";
 import { GRADE_COLORS } from "./grade-colors";
 import { RoundButton } from "./round-button";
 
 /** The row makes room for the largest text, so that its height is the same with and without its buttons. */
-const ROW_HEIGHT = 44;
+const useRowHeight = () => ({ height: TOUCH_TARGET * useFrameScale() });
 
 function GradeButton({ card, grade, onGrade }: { card: Card; grade: Grade; onGrade: (grade: Grade) => void }) {
   const { t } = useTranslation();
@@ -42,35 +43,59 @@ interface AnswerControlsProps {
   onGrade: (grade: Grade) => void;
 }
 
+const RevealButton = memo(function RevealButton({ onReveal }: Pick<AnswerControlsProps, "onReveal">) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <RoundButton testID="reveal" icon="reveal" size={68} label={t("review.reveal")} onPress={onReveal} />
+      <View style={[styles.row, useRowHeight()]}>
+        <FrameText size={14} color="quietText" style={styles.hint}>
+          {t("review.hint")}
+        </FrameText>
+      </View>
+    </>
+  );
+});
+
+const GradeButtons = memo(
+  function GradeButtons({ card, onGrade }: Omit<AnswerControlsProps, "onReveal">) {
+    const styles = useStyles();
+    return (
+      <View style={[styles.row, useRowHeight()]}>
+        {GRADES.map((grade) => (
+          <GradeButton key={grade} card={card} grade={grade} onGrade={onGrade} />
+        ))}
+      </View>
+    );
+  },
+  // While hidden, they can keep the last card's intervals.
+  (_, next) => !next.revealed,
+);
+
 /**
  * The reveal button sits above the grades' place, which is kept empty while it shows. So the second half of a double
  * tap, on either, lands on neither, and no timer has to hold up a learner who is really that quick.
+ * Both stay mounted, as mounting them again would hold up the next card.
  */
-export function AnswerControls({ card, revealed, onReveal, onGrade }: AnswerControlsProps) {
-  const { t } = useTranslation();
+export function AnswerControls({ onReveal, ...grading }: AnswerControlsProps) {
   const styles = useStyles();
-  const height = ROW_HEIGHT * useFrameScale();
   return (
-    <View style={styles.dock}>
-      {!revealed && (
-        <RoundButton testID="reveal" icon="reveal" size={68} label={t("review.reveal")} onPress={onReveal} />
-      )}
-      <View style={[styles.grades, { height }]}>
-        {revealed ? (
-          GRADES.map((grade) => <GradeButton key={grade} card={card} grade={grade} onGrade={onGrade} />)
-        ) : (
-          <FrameText size={14} color="quietText" style={styles.hint}>
-            {t("review.hint")}
-          </FrameText>
-        )}
+    <>
+      <View style={grading.revealed ? styles.hidden : styles.dock}>
+        <RevealButton onReveal={onReveal} />
       </View>
-    </View>
+      <View style={grading.revealed ? styles.dock : styles.hidden}>
+        <GradeButtons {...grading} />
+      </View>
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   dock: { width: "100%", maxWidth: 600, alignSelf: "center", padding: 12, gap: 8 },
-  grades: { flexDirection: "row", gap: 6 },
+  hidden: { display: "none" },
+  row: { flexDirection: "row", gap: 6 },
   grade: {
     flex: 1,
     alignItems: "center",

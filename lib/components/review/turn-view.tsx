@@ -1,6 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { useCallback, useEffect, useRef } from "react";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
 import type { Grade } from "@/domain/wire/learner";
 import { moveFocusTo } from "@/lib/platform/focus";
 import { recordProblem } from "@/lib/problem-log";
@@ -14,12 +15,43 @@ import { PromptFace } from "./prompt-face";
 import { SessionHeading } from "./session-heading";
 import { WriteFailure } from "./write-failure";
 
-/** The card on screen, between the session's counters and its controls. */
-export function TurnView({ session, state, turn }: { session: ReviewSession; state: SessionState; turn: Turn }) {
+function Face({ session }: { session: ReviewSession }) {
+  const turn = useStore(session.store, (state) => state.turn);
+  if (turn === undefined) return null;
+  return turn.revealed ? <AnswerFace word={turn.word} /> : <PromptFace session={session} turn={turn} />;
+}
+
+/** Memoised, since a scroll view is slow to redraw. What changes inside it subscribes to the session. */
+const CardPage = memo(function CardPage({ session }: { session: ReviewSession }) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const face = useRef<View>(null);
+  useEffect(() => {
+    // Both need the new layout, and asking for it before the frame would have it worked out twice.
+    const showFromTop = () =>
+      requestAnimationFrame(() => {
+        scroller.current?.scrollTo({ y: 0, animated: false });
+        if (face.current !== null) moveFocusTo(face.current);
+      });
+    showFromTop();
+    return session.store.subscribe(({ turn }, { turn: before }) => {
+      if (turn?.id !== before?.id || turn?.revealed !== before?.revealed) showFromTop();
+    });
+  }, [session]);
 
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      <SessionHeading session={session} />
+      <View ref={face} testID="review-card" tabIndex={-1} style={styles.card}>
+        <Face session={session} />
+      </View>
+    </ScrollView>
+  );
+});
+
+/** The card on screen, between the session's counters and its controls. */
+export function TurnView({ session, state, turn }: { session: ReviewSession; state: SessionState; turn: Turn }) {
+  const styles = useStyles();
   const reveal = useCallback(() => session.reveal(), [session]);
   const grade = useCallback(
     (chosen: Grade) => {
@@ -32,28 +64,10 @@ export function TurnView({ session, state, turn }: { session: ReviewSession; sta
   );
   useReviewKeys(reveal, grade);
   useTurnSound(session, turn);
-  useEffect(() => {
-    // Both need the new layout, and asking for it before the frame would have it worked out twice.
-    const frame = requestAnimationFrame(() => {
-      scroller.current?.scrollTo({ y: 0, animated: false });
-      if (face.current !== null) moveFocusTo(face.current);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [turn.id, turn.revealed]);
 
   return (
     <>
-      <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-        <SessionHeading
-          session={session}
-          promptType={turn.promptType}
-          left={state.queue.length}
-          canUndo={state.graded.length > 0}
-        />
-        <View ref={face} testID="review-card" tabIndex={-1} style={styles.card}>
-          {turn.revealed ? <AnswerFace word={turn.word} /> : <PromptFace session={session} turn={turn} />}
-        </View>
-      </ScrollView>
+      <CardPage session={session} />
       {state.failure !== undefined && <WriteFailure failure={state.failure} style={styles.failure} />}
       <AnswerControls card={turn.word.card} revealed={turn.revealed} onReveal={reveal} onGrade={grade} />
     </>
