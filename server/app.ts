@@ -2,12 +2,13 @@ import { maxHeaderSize } from "node:http";
 import compress from "@fastify/compress";
 import Fastify, { type FastifyInstance } from "fastify";
 import { createContext, type ContextOptions } from "./context";
-import { notFound, sendError } from "./errors";
+import { notFound } from "./errors";
 import { DEFAULT_HEADERS } from "./headers";
 import { speakJson } from "./json";
 import { BODY_BYTES, REQUEST_TIMEOUT_MS, SHUTDOWN_GRACE_MS } from "./limits";
 import { apiRoutes } from "./routes";
 import { webRoutes } from "./routes/web";
+import { sendError } from "./send-error";
 
 export interface ServerOptions extends ContextOptions {
   /** The folder of the web build. Without it, only the API is served. */
@@ -23,6 +24,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const { webRoot, trustProxy = false, logTo } = options;
   const app = Fastify({
     logger: logTo !== undefined && { level: "warn", stream: logTo },
+    // Requests are not logged, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy,
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -27,6 +27,9 @@ const emptyPage = (cursor: string): FeedPage => ({
 
 /** The reading side of the feed. `today` is the day in Jerusalem. */
 export class FeedStore {
+  /** Nearly every poll gets this page, so it is made once for each head. */
+  private nothingNew: { head: number; page: FeedPage } | undefined;
+
   constructor(
     private readonly db: Queries,
     private readonly content: ContentStore,
@@ -36,8 +39,11 @@ export class FeedStore {
   async page(since: number, today: string, knownHead?: FeedHead): Promise<FeedPage> {
     const head = await this.head(today, knownHead);
     // Stamps follow the clock, so even a restored database passes every cursor that is not in the future.
-    const start = since > Math.max(head, Date.now()) ? 0 : since;
-    if (start >= head) return emptyPage(new Date(head).toISOString());
+    const start = since > head && since > Date.now() ? 0 : since;
+    if (start >= head) {
+      if (this.nothingNew?.head !== head) this.nothingNew = { head, page: emptyPage(new Date(head).toISOString()) };
+      return this.nothingNew.page;
+    }
 
     const firstRecentDay = addDays(today, -RECENT_DAYS);
     const { records, hasMore } = await this.recordsBetween(start, head, firstRecentDay);

@@ -2,16 +2,9 @@ import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
-import {
-  CompiledQuery,
-  Kysely,
-  SqliteDialect,
-  SqliteDriver,
-  sql,
-  type DatabaseConnection,
-  type SqliteDatabase,
-} from "kysely";
+import { Kysely, sql, type CompiledQuery } from "kysely";
 import type { RowName } from "./history";
+import { sqliteDialect } from "./sqlite-dialect";
 import { nameHashOf, sqliteHistory } from "./sqlite-history";
 import type { Connection, Tables } from "./tables";
 
@@ -19,37 +12,6 @@ export const DATABASE_FILE = "hebrew-learning.db";
 /** A checkpoint holds up every request. At the default of 1,000 pages, one comes every few dozen syncs. */
 export const CHECKPOINT_PAGES = 8000;
 const BUSY_TIMEOUT_MS = 5000;
-const CACHED_STATEMENTS = 200;
-
-/** A writer takes the lock at once: SQLite will not wait for a lock that is asked for after a read. */
-class EagerLockDriver extends SqliteDriver {
-  constructor(private readonly database: Sqlite.Database) {
-    super({ database: withStatementCache(database) });
-  }
-
-  /** On a full disk SQLite has rolled back already, and trying again would hide the cause. */
-  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-    if (this.database.inTransaction) await super.rollbackTransaction(connection);
-  }
-
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
-  }
-}
-
-/** Kysely prepares every query afresh, which costs more than running most of ours. */
-function withStatementCache(database: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => database.close(),
-    prepare(text) {
-      if (statements.size > CACHED_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? database.prepare(text);
-      statements.set(text, statement);
-      return statement;
-    },
-  };
-}
 
 /** Changing the journal ignores the busy timeout, so two processes that start together must take turns. */
 async function switchToWal(database: Sqlite.Database): Promise<void> {
@@ -91,8 +53,7 @@ export async function connectSqlite(
   // Only a migration calls it, so the file stays usable with any SQLite tool.
   database.function("name_hash_of", (table: RowName["table"], rowId: string) => nameHashOf({ table, rowId }));
 
-  const dialect = Object.assign(new SqliteDialect({ database }), { createDriver: () => new EagerLockDriver(database) });
-  const db = new Kysely<Tables>({ dialect });
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(database) });
   const connection: Connection = {
     engine: "sqlite",
     db,

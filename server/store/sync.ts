@@ -7,7 +7,7 @@ import type { Learner } from "./sessions";
 import { formatCursor, MARK_LIMIT, type HistoryHead, type SyncCursor } from "./sync-cursor";
 import type { Connection, Queries } from "./tables";
 
-export type Download = Omit<SyncReply, "accepted" | "rejected">;
+type Download = Omit<SyncReply, "accepted" | "rejected">;
 
 /** The ops would take the learner past the limit, and none was stored. */
 export class StorageFull extends Error {}

@@ -2,7 +2,7 @@ import type { CompiledQuery, Generated, Kysely } from "kysely";
 import type { History, LearnerRow } from "./history";
 
 /** SQLite has no booleans, so both databases use numbers. */
-export type Flag = 0 | 1;
+type Flag = 0 | 1;
 
 export interface ContentRecord {
   kind: "item" | "lexeme" | "notice";
