@@ -19,6 +19,7 @@ const EXCEPTION_KEYS = new Set([
   "infinitive",
   "fp",
   "dual",
+  "plural construct",
   VARIANT,
 ]);
 

@@ -11,6 +11,8 @@ export interface InflectedForm {
   secondary?: boolean;
   /** A noun whose construct is written the same, as that of רֹאשׁ is. */
   mayBeConstruct?: boolean;
+  /** A past that exists only after וַ, as the יֹּאמֶר of וַיֹּאמֶר does. */
+  narrative?: boolean;
 }
 
 /** Grammar has no voice, so a passive participle is told by having the present's "no person", but no tense. */

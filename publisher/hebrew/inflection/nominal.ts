@@ -90,6 +90,11 @@ export function inflectNoun(word: Headword): InflectedForm[] {
     const series = word.keepsStress ? {} : pluralPossessives(plural, construct, word.given(entry.my));
     forms.push(...withConstruct(word, plural, construct, grammar));
     forms.push(...suffixedForms(isOnlyPlural ? withExceptions(series, entry) : series, grammar));
+    const other = word.given(entry.exceptions.get("plural construct"));
+    if (other !== undefined) {
+      forms.push(word.form(other, { ...grammar, construct: true }));
+      forms.push(...suffixedForms(pluralPossessives(plural, other, undefined), grammar));
+    }
   }
   return [...forms, ...feminineForms(word, word.given(entry.feminine), plural), ...dualForms(word)];
 }

@@ -2,6 +2,7 @@ import type { Grammar } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
 import { HIRIK, HOLAM, KAMATZ } from "../letters";
+import { narrativePast } from "./narrative-past";
 import { withObjects } from "./object-suffixes";
 import { principalParts, type Verb } from "./principal-parts";
 import { at, attach, close, endsInSilentHe, letter, readStem, reduceFirstVowel, type Stem } from "./stem";
@@ -62,6 +63,7 @@ export function rareVerbForms(entry: DictionaryEntry): InflectedForm[] {
     ...suffixedInfinitives(verb, takesObject),
     ...nitpael(verb, finite),
     ...finite.flatMap((form) => inAh(verb, form)),
+    ...finite.flatMap((form) => narrativePast(verb, form)),
     ...(takesObject ? finite.flatMap((form) => withObjects(verb, form)) : []),
   ];
 }

@@ -13,6 +13,8 @@ import { shapeOf, type Shape } from "./shape";
 export interface Slot {
   typed: TypedWord;
   readings: readonly Reading[];
+  /** Whether a hyphen joins it to the next word. */
+  isHyphenated?: boolean;
 }
 
 /** One word of an expression, or of its plural. */

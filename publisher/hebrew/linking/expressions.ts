@@ -20,12 +20,19 @@ function agreesWithHead({ lemma, plural }: DictionaryEntry): boolean | undefined
   return many === undefined || plural === lemma ? undefined : singular !== many;
 }
 
-/** הָרַכֶּבֶת הַקַּלָּה is the light rail, but הָרַכֶּבֶת קַלָּה is a sentence, and הַיּוֹם הָרִאשׁוֹן is no Sunday. */
-function withFittingArticle(expression: DictionaryEntry, [head = [], ...rest]: Reading[][]): Reading[][] {
+/**
+ * הָרַכֶּבֶת הַקַּלָּה is the light rail, but הָרַכֶּבֶת קַלָּה is a sentence, and הַיּוֹם הָרִאשׁוֹן is no Sunday.
+ * A hyphen makes one word of a compound, which may then take the article in front: הַיּוֹשֵׁב־רֹאשׁ.
+ */
+function withFittingArticle(
+  expression: DictionaryEntry,
+  [head = [], ...rest]: Reading[][],
+  isHyphenated = false,
+): Reading[][] {
   const agrees = agreesWithHead(expression);
   const hasArticle = rest.flat().some(({ prefixes }) => prefixes.article);
   const fits = ({ prefixes }: Reading) =>
-    prefixes.article ? hasArticle && agrees !== false : !hasArticle || agrees !== true;
+    prefixes.article ? (hasArticle ? agrees !== false : isHyphenated) : !hasArticle || agrees !== true;
   return [expression.pos === "noun" ? head.filter(fits) : head, ...rest];
 }
 
@@ -42,7 +49,7 @@ function match(wording: Wording, slots: readonly Slot[], start: number): Match |
     isInflected ||= written.length === 0;
     found.push(readings);
   }
-  const readings = withFittingArticle(expression, found);
+  const readings = withFittingArticle(expression, found, slots[start]?.isHyphenated);
   return readings.every((word) => word.length > 0) ? { expression, readings, isInflected } : undefined;
 }
 

@@ -18,7 +18,7 @@ import {
   type Letter,
 } from "../letters";
 import { pointedLetters } from "../spelling/rules";
-import { isBare, isFullVowel, isGuttural, vowelOfVav, type Unit } from "../words/units";
+import { isBare, isFullVowel, isGuttural, parseUnits, vowelOfVav, type Unit } from "../words/units";
 import type { Shape } from "./shape";
 
 /**
@@ -42,13 +42,19 @@ const SAME_SOUND = [
 ];
 const O_SOUND = [HOLAM, KAMATZ_KATAN, HATAF_KAMATZ];
 
-function vowelCost(typed: string, unit: Unit, isO: boolean): number {
+/** Writers and dictionaries disagree on kamatz or patah, and on tsere or segol, in a longer loan word or name. */
+const isFreelyPointed = ({ entry }: Shape): boolean =>
+  (entry.fixedStress || entry.pos === "name") && parseUnits(entry.lemma).length > 3;
+
+function vowelCost(typed: string, unit: Unit, isO: boolean, shape: Shape): number {
   if (typed === unit.vowel) return 0;
   if (isO && (O_SOUND.includes(typed) || (typed === KAMATZ && unit.vowel !== HOLAM))) return 0.3;
   if (typed === SHVA && unit.vowel === "") return 0.5;
   const swapsHataf = (isHataf(typed) && unit.vowel === SHVA) || (typed === SHVA && isHataf(unit.vowel));
-  if (swapsHataf) return 1.5;
+  // No word opens with a shva for its hataf: הַחְזָקָה is not הַחֲזָקָה.
+  if (swapsHataf) return typed === SHVA && unit === shape.units[0] ? SLIP : 1.5;
   if (isO || !SAME_SOUND.some((group) => group.includes(typed) && group.includes(unit.vowel))) return WRONG_SOUND;
+  if (isFreelyPointed(shape)) return 2;
   return isGuttural(unit.char) && (isHataf(typed) || isHataf(unit.vowel)) ? 3 : SLIP;
 }
 
@@ -122,7 +128,9 @@ export function fitCost(typed: Typed, shape: Shape): number {
       const cost =
         dotCost +
         dageshCost(consonant.dagesh, unit, at, vowel !== "" && typed.fullyPointed) +
-        (vowel === "" ? missingVowelCost(unit, at === shape.units.length - 1, typed) : vowelCost(vowel, unit, isO)) +
+        (vowel === ""
+          ? missingVowelCost(unit, at === shape.units.length - 1, typed)
+          : vowelCost(vowel, unit, isO, shape)) +
         (isSpelledRight ? 0 : spellingCost(written, standard, unit, shape, vowel !== ""));
       best = Math.min(best, cost + costFrom(at + 1, end));
     }

@@ -4,13 +4,14 @@ import { rareVerbForms } from "../inflection/rare-verb-forms";
 import { GERSHAYIM } from "../letters";
 import { transliterate } from "../sounds";
 import { fullSpelling } from "../spelling";
-import { tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
+import { HYPHEN, tokenize, withHebrewPunctuation, type Word } from "../words/tokenize";
 import { rankCandidates } from "./candidates";
 import { withDoubts } from "./doubts";
 import type { Slot } from "./expression-parts";
 import { createExpressionFinder } from "./expressions";
 import { weighInContext, type Option } from "./lattice";
 import { createLexicon } from "./lexicon";
+import { createLookalikeTest } from "./lookalikes";
 import { findPrefixEntries, readLonePrefix } from "./lone-prefix";
 import { bestFitting, findReadings, parseTyped, withRareReadings } from "./readings";
 import { writeReading } from "./write-reading";
@@ -87,6 +88,7 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
   const rareForms = createLexicon(verbs, rareVerbForms);
   const findExpression = createExpressionFinder(entries);
   const prefixEntries = findPrefixEntries(entries);
+  const hasLookalike = createLookalikeTest(entries);
   const known = new Map<string, Slot>();
 
   function read(word: Word, isBeforePause: boolean): WordInClause {
@@ -96,7 +98,8 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
       slot = { typed, readings: withRareReadings(typed, findReadings(typed, lexicon), rareForms) };
       known.set(word.surface, slot);
     }
-    return { word, typed: slot.typed, readings: bestFitting(slot.readings, isBeforePause) };
+    const readings = bestFitting(slot.readings, isBeforePause);
+    return { word, typed: slot.typed, readings, isHyphenated: HYPHEN.test(word.after) };
   }
 
   function markExpressions(clause: WordInClause[]): void {
@@ -128,5 +131,5 @@ export function createAnalyzer(entries: readonly DictionaryEntry[]): Analyzer {
     });
   }
 
-  return { analyze: (sentence) => withDoubts(splitAtPauses(tokenize(sentence)).flatMap(analyzeClause)) };
+  return { analyze: (sentence) => withDoubts(splitAtPauses(tokenize(sentence)).flatMap(analyzeClause), hasLookalike) };
 }

@@ -75,9 +75,12 @@ const AFTER_PREPOSITION: Partial<Record<WordClass, number>> = {
 const PREPOSITION_COST = { ב: 1.7, ל: 2.3, מ: 3.3, כ: 4.3 };
 const CLAUSE_COST = { ש: 3.6, כש: 6.5, לכש: 11, ה: 7 };
 
-function articleCost({ pos }: DictionaryEntry, grammar: Grammar): number {
+const DEMONSTRATIVE = /^(?:זה|זאת|זו|אל[הו]|ה[וי]א|ה[םן])$/;
+
+function articleCost({ pos, plain }: DictionaryEntry, grammar: Grammar): number {
   if (grammar.construct || grammar.suffix) return NEVER;
   if (pos === "verb") return isParticiple(grammar) ? 2 : NEVER;
+  if (pos === "pronoun" && !DEMONSTRATIVE.test(plain)) return 9;
   return AFTER_ARTICLE[pos] ?? NEVER;
 }
 

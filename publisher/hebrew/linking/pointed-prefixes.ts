@@ -21,7 +21,8 @@ import { swallowsArticle, type Prefixes } from "./prefixes";
 /** Stands for the vowel of וּ, which has no mark of its own. */
 export const SHURUK = "u";
 
-export type Role = "and" | "that" | "when" | "question" | "preposition" | "from" | "about" | "article" | "inThe";
+export type Role =
+  "and" | "and then" | "that" | "when" | "question" | "preposition" | "from" | "about" | "article" | "inThe";
 
 /** One prefix letter, with the vowel that it was typed with or that grammar gives it. */
 export interface PrefixLetter {
@@ -32,6 +33,7 @@ export interface PrefixLetter {
 
 function rolesOf(prefixes: Prefixes): Role[] {
   const { and, clause, preposition, about, article } = prefixes;
+  if (prefixes.narrative) return ["and then"];
   const roles: Role[] = and ? ["and"] : [];
   if (clause === "ה") roles.push("question");
   else if (clause !== undefined) roles.push(...Array<Role>(clause.length - 1).fill("when"), "that");
@@ -67,10 +69,12 @@ function vowelsFor(role: Role, next: Following): [string, ...string[]] {
         isU ? SHURUK : beforeShva ? HIRIK : (echo ?? SHVA),
         SHVA,
         SHURUK,
-        KAMATZ,
+        ...(next.stressed ? [KAMATZ] : []),
         ...(echo === SEGOL ? [TSERE] : []),
       ];
     }
+    case "and then":
+      return [next.char === "א" ? KAMATZ : PATAH];
     case "that":
       return [SEGOL];
     case "from":
@@ -107,10 +111,11 @@ export function pointPrefixes(
     const [standard, ...accepted] = vowelsFor(role, next);
     const written = typedVowelOf(typed[at]);
     let vowel = standard;
-    if (written === "") cost += role === "question" ? Infinity : 0;
+    const needsProof = role === "question" || role === "and then";
+    if (written === "") cost += needsProof ? Infinity : 0;
     else if (written === standard || (written === KAMATZ && standard === KAMATZ_KATAN)) vowel = standard;
     else if (accepted.includes(written)) [vowel, cost] = [written, cost + ACCEPTED_VOWEL];
-    else cost += role === "question" || isHataf(written) ? Infinity : 2 * SLIP;
+    else cost += needsProof || isHataf(written) ? Infinity : 2 * SLIP;
     if (typed[at]?.dot === SIN_DOT) cost = Infinity;
     const char = prefixes.letters.charAt(at);
     letters.unshift({ role, char, vowel });
@@ -119,7 +124,8 @@ export function pointPrefixes(
   return { letters, cost };
 }
 
-export const doublesNext = ({ role }: PrefixLetter): boolean => ["that", "from", "article", "inThe"].includes(role);
+export const doublesNext = ({ role }: PrefixLetter): boolean =>
+  ["and then", "that", "from", "article", "inThe"].includes(role);
 
 export function toLetter(prefix: PrefixLetter, before: PrefixLetter | undefined): Letter {
   const { char, vowel } = prefix;

@@ -5,6 +5,8 @@ export type Preposition = "ב" | "כ" | "ל" | "מ";
 /** The prefixes of one word, in the only order that Hebrew stacks them. */
 export interface Prefixes {
   readonly and: boolean;
+  /** The ו is the וַ of וַיֹּאמֶר. */
+  readonly narrative?: boolean;
   readonly clause?: "ש" | "כש" | "לכש" | "ה";
   readonly preposition?: Preposition;
   /** The כ of בְּכִשְׁלוֹשִׁים, "in about thirty". */

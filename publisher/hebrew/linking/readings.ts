@@ -27,7 +27,7 @@ export interface Reading {
   /** How many contradictions the typed nikud holds: 0 for a word that was typed right. */
   slips: number;
   pausal: boolean;
-  /** Never sure: a form that the verb may not have, or nikud that fits only with several allowances. */
+  /** Never sure: a form that the verb may not have, nikud that fits only with several allowances, or no nikud and an odd spelling. */
   tentative: boolean;
 }
 
@@ -77,7 +77,7 @@ export function fitPrefixes(prefixes: Prefixes, word: TypedWord, shape: Shape) {
   const [first] = shape.units;
   const start = { char: first?.char ?? "", vowel: first?.vowel ?? "", stressed: shape.stress === 0 };
   const isPointed = shape.units.some(({ vowel }) => vowel !== "");
-  const pointed = pointPrefixes(prefixes, word.letters, start);
+  const pointed = pointPrefixes({ ...prefixes, narrative: shape.form.narrative }, word.letters, start);
   // An abbreviation shows no vowel for the prefix to follow, so any of the prefix's own vowels will do.
   if (isPointed || pointed.cost < SLIP) return pointed;
   const beforeShva = pointPrefixes(prefixes, word.letters, { ...start, vowel: SHVA });
@@ -118,14 +118,16 @@ export function findReadings(word: TypedWord, lexicon: Lexicon): Reading[] {
     )) {
       const { entry, form } = listing.shape;
       const prior = listingCost + entryCost(entry) + formCost(entry, form) + prefixCost(entry, form.grammar, prefixes);
-      if (prior === Infinity) continue;
+      if (prior === Infinity || (form.narrative && prefixes.letters !== "ו")) continue;
       for (const { shape, cost: stemCost, pausal } of stemFits(typed, listing)) {
         if (stemCost >= WORST_FIT) continue;
         const { letters: prefixLetters, cost: prefixFit } = fitPrefixes(prefixes, word, shape);
         const fit = stemCost + prefixFit;
         if (fit >= WORST_FIT) continue;
         const slips = Math.floor(fit / SLIP);
-        const tentative = word.fullyPointed && entry.frequency > 1 && fit >= SEVERAL_ALLOWANCES;
+        const tentative = word.vowelled
+          ? word.fullyPointed && entry.frequency > 1 && fit >= SEVERAL_ALLOWANCES
+          : fit > 0;
         readings.push({ shape, prefixes, prefixLetters, cost: prior + (fit % SLIP), slips, pausal, tentative });
       }
     }

@@ -27,6 +27,14 @@ describe("a verb's rare forms", () => {
     ["נִתְקַדְּמוּ", "nitkadmú", "they advanced"],
     ["נָשׁוּבָה", "nashúva", "we will return"],
     ["צוֹפִיָּה", "tsofiyá", "watches"],
+    ["שְׁלָחַנִי", "shlakháni", "sent me"],
+    ["עֲזָבַתְנִי", "azavátni", "left me"],
+    ["לִמְּדוֹ", "limdó", "taught him"],
+    ["מְצָאוּהוּ", "metsa'úhu", "they found him"],
+    ["וַיֹּאמֶר", "vayómer", "said"],
+    ["וַיָּקָם", "vayákom", "got up"],
+    ["וַיַּגֵּד", "vayagéd", "said"],
+    ["וָאֶשְׁמַע", "va'eshmá", "I heard"],
   ])("%s is proposed, but never sure", (text, translit, gloss) => {
     const [word] = analyze(text);
     expect([...shown(word), word.sure]).toEqual([translit, gloss, false]);
@@ -87,6 +95,45 @@ test.each([
   ["תְּשׁוּבָה", "תשובה", "tshuvá"],
   ["לוֹמַר", "לומר", "lomár"],
   ["מוֹרוֹתָיו", "מורותיו", "morotáv"],
+  ["נְשׁוֹת", "נשות", "neshót"],
+  ["לְפַאֲתֵי", "לפאתי", "lefa'atéi"],
 ])("%s is spelled %s and said %s", (text, plain, translit) => {
   expect(analyze(text)[0]).toMatchObject({ plain, translit, sure: true });
+});
+
+describe("a word with a second reading is not sure", () => {
+  const sureAt = (text, at) => analyze(text)[at].sure;
+
+  test.each([
+    ["a participle", "בחדר מתגוררים", 1, "הם מתגוררים", 1],
+    ["an adjective in ־ות", "אטרקטיביות", 0, "הצעות אטרקטיביות", 1],
+    ["an adjective in ־ית", "משפחתית", 0, "מסורת משפחתית", 1],
+    ["a passive participle", "ידוע", 0, "יָדוּעַ", 0],
+    ["a compound", "משטרה-ממשלה", 0, "משטרה, ממשלה", 0],
+    ["an odd spelling", "אידיאולוגיה", 0, "אידאולוגיה", 0],
+    ["a surname", "מַר זָהָב", 1, "שְׁעוֹן זָהָב", 1],
+    ["a name as an object", "רָאִיתִי אֶת כּוֹכָב", 2, "רָאִיתִי כּוֹכָב", 1],
+    ["an adjective as a noun", "נִפְגָּשׁוֹת לְדַק", 1, "חוּט דַּק", 1],
+    ["a participle as a noun", "בָּא הַמְּטַפֵּס", 1, "הָאִישׁ הַמְּטַפֵּס", 1],
+    ["a verb after a preposition", "עִם מְטַפֵּס", 1, "הוּא מְטַפֵּס", 1],
+    ["a command", "קוּמִי, אוֹרִי", 1, "רֹאשִׁי", 0],
+  ])("%s", (_, open, openAt, settled, settledAt) => {
+    expect([sureAt(open, openAt), sureAt(settled, settledAt)]).toEqual([false, true]);
+  });
+
+  test.each([
+    ["החלשה", "החלשה"],
+    ["החזקה", "הַחְזָקָה"],
+    ["נמחק", "נִמְחַק"],
+  ])("nor is %s in %s, though it has no entry", (plain, text) => {
+    expect(without(plain).analyze(text)[0].sure).toBe(false);
+  });
+
+  test("a hyphenated compound may take the article in front", () => {
+    expect(analyze("היושב-ראש").map(({ expression }) => expression?.plain)).toEqual(["יושב ראש", "יושב ראש"]);
+  });
+
+  test("but a loan word is sure with a patah for its kamatz", () => {
+    expect(analyze("קַרִיקַטוּרָה")[0]).toMatchObject({ translit: "karikatúra", sure: true });
+  });
 });

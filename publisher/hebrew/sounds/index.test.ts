@@ -14,6 +14,11 @@ const RULES = {
     "חָכְמָה khokhmá, תָּכְנִית tokhnít, צָהֳרַיִם tsohoráyim, וּבְכָל uvekhól, שָׁמְרָה shamrá, שָׁמְרוּ shamrú, הָרְחוֹב harkhóv, מִכָּל mikól, מְכָל mekhál",
   "loan words":
     "דֵּמוֹקְרַטְיָה demokrátya, אֵנֶרְגְּיָה enérgya, פּוֹלִיטִיקָה polítika, בָּנָנָה banána, לִיטֶר líter, קַקְטוּס káktus, גְּלוֹבָּלִי globáli, ג׳ִירָפָה jiráfa, צִ'יפְּס chips, זָ׳קֵט zhakét, מַנְדָּרִינִית mandarínit, טְרַקְטוֹר tráktor, לוֹבְּסְטֶר lóbster, מוֹנְדְּיָאל mondyál",
+  "foreign endings":
+    "אוּרַנְיוּם urányum, אוֹפְּטִימוּם óptimum, סַנְקְצִיָּה sánktsiya, אֶתוֹס étos, פּוּדִינְג púding, דֶּנִית dénit, סְטָטִי státi, פַּנְדָּה pánda",
+  "foreign names": "גְּרֶנְלַנְד grénland, הַמְבּוּרְג hámburg, וִילְסוֹן vílson, רַבִּינוֹבִיץ׳ rabinóvich, גָּאנָה gána",
+  "words that only look foreign": "מִשְׁפָּטִי mishpatí, עוֹלָמִי olamí, מָטוֹס matós, מִטְרִיָּה mitriyá, בַּעְיָה ba'ayá",
+  "older forms": "וַיְדַבֵּר vayedabér, וַיְהִי vayehí, וַיִּבֶן vayíven, מִצְרַיְמָה mitsráyma, תֹּהוּ tóhu, שְׁלָחוּנִי shlakhúni",
   "nikud over full spelling": "סִיפּוּר sipúr, תִּקְוָוה tikvá, בִּנְיָין binyán, תָּוכְנִית tokhnít, מִצְווֹת mitsvót",
   "sounds that would merge": "הִזְהִיר hiz'hír, מִצְהָר mits'hár, תְּשׁוּבָה tshuvá, הִתְסִיס hit'sís",
 };

@@ -51,11 +51,12 @@ export function isFurtive(units: readonly Unit[], at: number): boolean {
   return "חעה".includes(unit.char) && unit.mater === "";
 }
 
-/** After the article, a word starts afresh: הַמְּדִינָה is hamediná, where דִּבְּרוּ is dibrú. */
+/** After the article or וַ, a word starts afresh: הַמְּדִינָה is hamediná, where דִּבְּרוּ is dibrú. */
 function startsWord(units: readonly Unit[], at: number): boolean {
   if (at === 0) return true;
   const [before, unit] = [units[at - 1], units[at]];
   if (at === 1 && before && isShuruk(before)) return true;
+  if (at === 1 && before?.char === "ו" && before.vowel === PATAH) return unit?.char === "י";
   if (!before || !unit || at > 2 || units.length - at < 3) return false;
   if (at === 2 && units[0]?.char !== "ו" && units[0]?.char !== "ש") return false;
   const isArticle = "הבלכ".includes(before.char) && before.vowel === PATAH;

@@ -41,7 +41,7 @@ const FOREIGN = anyOf(
   "iי?[סז]:[טם]",
   "לoג",
   "ג\\*?:ר[aA]פ",
-  "(?:[aAEou]|iי|C:|C[aAeEiou].*[ei])C:י(?:Aה|o)$",
+  "(?:[aAEou]|iי|C:|C[aAeEiou].*[ei])(?![אע])C:י(?:Aה|o|oת)$",
   // Clusters and runs of open syllables that no Hebrew pattern makes
   "^(?!.{0,6}[מיתנה]\\*?iC:C:).*[^י]:[טקגפ]\\*?:[רלטס]",
   "[aAeiou]י?נ:[טקג]\\*?(?::|[aAeiou].*[aAeEiou])",
@@ -53,6 +53,24 @@ const FOREIGN = anyOf(
   "C:CACiיCiי(?:ת|\\*.*)?$",
   "(?<![אתינמה]\\*?[aeiuA]|[פח]\\*?[aiu])C:ס:[טק]",
   "(?<![אתינמה]\\*?[aeiuA])C:C:י[aAo]",
+  // Hebrew has no two shvas after a long vowel or ay, no hard ב after one, and no ספּ, סט or סק before most vowels.
+  "(?:[oE]|iי)C:C:(?!$)|(?<!^ו)aי:C:",
+  "[oAE]ב\\*|eב\\*:",
+  "^ס:(?:פ\\*|[טק][^i])",
+  // It drops a נ before these letters, and an א after a kamatz has a vowel: פַּנְדָּה, גָּאנָה.
+  "נ:[גדט]\\*?(?:Aה|o|iי|iית)$",
+  "Aא(?![תשכ]|נu|[לר]i|רo)C[aAeEiou:]",
+  // It has no segol, and no early kamatz, in an open syllable: דֶּנִית, אָנָלִיזָה, סְלוֹבָקִית.
+  "e[^אהחעריך*](?:iית|Aה)$",
+  "[aeiouAE:].*[^א][eE][^אהחעריך*]iי$",
+  "(?:[aeiouE:]|^(?![הבלכמ])).?\\*?A(?![אהחער])C(?:iי|o|u)CAה$",
+  "oCA(?:[^אמנת*]iי(?:ת|\\*.*)?|Co)$",
+  // Endings of Greek and Latin
+  "(?:[oE]|[טמ]A|ק:)ט\\*?iי(?:ת|\\*.*)?$|ACiיב\\*?iי(?:ת|\\*.*)?$",
+  "(?:[קנפ]\\*?:צ|[^i]ט:ר|מ:ב\\*)iי\\*(?:Aה|oת)$",
+  "C:יuם$|iימuם$|(?:iי|e|[^מ*]\\*?A)[תט][ou]ס$|:C[aA]ז:מAה$",
+  // Foreign surnames
+  "[לנר]:סoן$|oב\\*?iיץ$",
 );
 
 const PENULTIMATE = anyOf(
@@ -73,7 +91,11 @@ const PENULTIMATE = anyOf(
   // Pronoun suffixes
   "(?:[EA]י?|e)נ\\*?u$",
   "eי?(?:ךA|הA|נ\\*Aה|נ\\*iי)$",
-  "[AEi]י?הu$",
+  "(?:[AEio]י?|[^ש*]e)הu$",
+  "^(?:וu?)?C[:^]C[AE]C(?:uנiי|aת:נiי|aת\\*u)$",
+  // The ־ָה of direction, and the Bible's וַיֹּאמֶר and וַיִּבֶן
+  "aי:[מל]Aה$",
+  "^וa[יתנ]\\*(?:oא|[iaA])Ce[^ה]:?$",
   // Endings of loan words and foreign names: לִיטֶר, קַקְטוּס, פְרִידְמַן, גְּלוֹבָּלִי
   "(?:iי|u|[aAeEo]י?:?C:)Ce[רלס]$",
   "(?:[aeo]C:|iי|o)Cuס$",
@@ -86,10 +108,14 @@ const PENULTIMATE = anyOf(
 /** Verbs such as בָּחַר are pointed like a segolate in pause, and adjectives such as מֶמְשַׁלְתִּי like a verb. */
 const ONLY_LOOKS_PENULTIMATE = anyOf("^(?:[וש]\\*?[:e])?CA[החע]a[^ה]:?$", "^(?:הa)?מ\\*?[aei]C:CaC:ת\\*iי$");
 
+/** More vowels than a word has, which puts the stress on its first. */
+const FIRST = LONGEST_OUTLINE;
+
 const FOREIGN_STRESS: [RegExp, number][] = [
-  [anyOf("iיקAה$", "iיסiימo$"), 2],
+  [anyOf("לaנ:ד:?$", "ב\\*[eu]ר:ג:?$", "ש:ט[aA]י:?י?ן$", "[לנר]:סoן$"), FIRST],
+  [anyOf("iיקAה$", "iיסiימo$", "iימuם$", "C:Ciי\\*(?:Aה|oת)$", "iי\\*(?:iים|oת|uת)$"), 2],
   [anyOf("iיז:ם:?$"), 0],
-  [anyOf("[Aa]ה$", "[oi]י?$", "e[רלן]$", "uס$", "iי[םת]$", "oת$"), 1],
+  [anyOf("[Aa]ה$", "[oi]י?$", "e[רלן]$", "uס$", "iי[םת]$", "oת$", "(?:uם|oס)$", "iינ:ג:?$", "oב\\*?iיץ$"), 1],
 ];
 
 export function looksForeign(units: readonly Unit[]): boolean {

@@ -66,3 +66,7 @@ test("the words of any sentence rejoin to it", () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test("a quotation that opened in an earlier sentence still closes", () => {
+  expect(tokenize("אמר פרופ' כהן שלום'.").map(({ surface }) => surface)).toEqual(["אמר", "פרופ'", "כהן", "שלום"]);
+});

@@ -19,6 +19,8 @@ const ANY_APOSTROPHE = new RegExp(APOSTROPHE, "gu");
 const ANY_QUOTE = new RegExp(QUOTE, "gu");
 const PREFIXES = /^ו?(?:כ?ש)?(?:[בלמ]?כ|[בל]|מ?ה|מ)?$/;
 const INFLECTED_ABBREVIATION_END = /^.(?:ים|ות|ית|יות|י)$/;
+/** No word is cut short, or changes its last sound, after these letters. */
+const WHOLE_WORD = /^.{3,}[ךםןףהי]$/;
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
   pattern.lastIndex = at;
@@ -45,7 +47,8 @@ function endOfHebrewWord(text: string, start: number, firstEnd: number, inSingle
       if (mayBePrefix) return end;
       end += apostrophe[0].length;
     } else {
-      return inSingleQuotes ? end : end + apostrophe[0].length;
+      const closesQuote = inSingleQuotes || WHOLE_WORD.test(stripNikud(text.slice(start, end)));
+      return closesQuote ? end : end + apostrophe[0].length;
     }
   }
 }
@@ -89,3 +92,6 @@ export function withHebrewPunctuation(word: string): string {
 
 /** Where an expression or a reading divides into words. */
 export const WORD_BREAK = /[\s־-]+/;
+
+/** What stands between the words of a compound, when nothing else does. */
+export const HYPHEN = /^[־‐‑-]$/;
