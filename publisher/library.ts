@@ -38,9 +38,11 @@ export function openLexicon(folders: LibraryFolders): Lexicon {
 }
 
 export function openLibrary(folders: LibraryFolders): Library {
+  const lexicon = openLexicon(folders);
+  const ownPictures = ["pictures.tsv", "pictures.csv"].flatMap((name) => ownFile(folders, name));
   return {
-    ...openLexicon(folders),
-    wordPictures: loadWordPictures([join(folders.contentDir, "pictures.tsv"), ...ownFile(folders, "pictures.tsv")]),
+    ...lexicon,
+    wordPictures: loadWordPictures([join(folders.contentDir, "pictures.tsv"), ...ownPictures], lexicon.entries),
     recordings: new Recordings(ownFile(folders, "recordings")[0]),
     voiceModule: ownFile(folders, "voice.mjs")[0],
   };

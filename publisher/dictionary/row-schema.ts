@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { cleanHebrew } from "@/domain/nikud";
 import { BINYANIM, TENSES, WORD_CLASSES } from "@/domain/wire/content";
 import { NONE, PRONOUN_KEYS, VERB_CELLS } from "../hebrew/inflection/cells";
 import { GERESH, GERSHAYIM, MAQAF, medialForm } from "../hebrew/letters";
@@ -128,5 +127,3 @@ const entrySchema = cellsSchema
 
 /** From a row's filled cells, by column name. Compiled, since every command reads thousands of rows. */
 export const rowSchema = z.compile(entrySchema, { strict: true });
-
-export const cleanCell = (cell: string): string => cleanHebrew(cell).replace(/\s+/g, " ").trim();

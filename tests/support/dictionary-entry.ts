@@ -1,5 +1,6 @@
 import type { DictionaryEntry } from "@/publisher/dictionary/entry";
-import { cleanCell, rowSchema } from "@/publisher/dictionary/row-schema";
+import { rowSchema } from "@/publisher/dictionary/row-schema";
+import { cleanCell } from "@/publisher/table";
 
 /** An entry for a test, from the cells that the test is about. */
 export function testEntry(cells: Record<string, string>): DictionaryEntry {
