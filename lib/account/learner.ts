@@ -22,6 +22,8 @@ import { storeSession, type StoredSession } from "./stored-session";
 
 /** After the screen has drawn, and over before the learner is ready to grade the next card. */
 const PUSH_DELAY_MS = 200;
+/** After a grade, the next card is drawn before the badge and the counters. */
+const RECOUNT_DELAY_MS = 80;
 
 /** What every learner on this phone shares. */
 export interface Device {
@@ -61,7 +63,9 @@ export async function openLearner(
     now: () => new Date(),
     newId: randomUUID,
     onEdit(tables) {
-      announceChange("learner");
+      if (tables.every((table) => table === "ReviewLog"))
+        setTimeout(() => closed || announceChange("learner"), RECOUNT_DELAY_MS);
+      else announceChange("learner");
       sync.startIn(PUSH_DELAY_MS);
       if (tables.includes("SavedWord")) downloads.learnerChanged();
     },
