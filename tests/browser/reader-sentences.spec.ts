@@ -105,6 +105,20 @@ test("play-all pauses, yields to a word, resumes, and stops when the screen is l
   expect((await audio.clips()).map(({ ended }) => ended)).toEqual([false, true, false]);
 });
 
+test("the screen is kept on only while play-all plays", async ({ page, reader }) => {
+  await page.addInitScript(() => {
+    window["locks"] = 0;
+    const release = () => window["locks"]--;
+    Object.assign(navigator.wakeLock, { request: async () => (window["locks"]++, { release }) });
+  });
+  const locks = () => page.evaluate(() => window["locks"]);
+  await reader.open(reader.article);
+  await reader.button("Play all").tap();
+  await expect.poll(locks).toBe(1);
+  await reader.button("Pause").tap();
+  await expect.poll(locks).toBe(0);
+});
+
 test("a speed chosen in silence plays nothing, and the next two clips use it", async ({ reader, account }) => {
   const [first, second] = reader.article.tokens;
   await reader.open(reader.article);

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,12 @@ import { useReaderSession, useReaderState } from "@/lib/reader/reader-session";
 import { changePreferences, usePreferences } from "@/lib/stores/preferences";
 import { themedStyles } from "@/lib/theme";
 import { Button, IconButton } from "../ui/button";
+
+/** Nobody touches the screen during play-all, and its locking would stop the sound. */
+function StayAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 function PlayButtons() {
   const { t } = useTranslation();
@@ -25,6 +32,7 @@ function PlayButtons() {
   const underWay = mode === "all" || mode === "paused";
   return (
     <>
+      {mode === "all" && <StayAwake />}
       {underWay && <IconButton icon="stop" label={t("reader.stop")} onPress={() => narrator.stop()} />}
       {!underWay &&
         line > 0 &&
