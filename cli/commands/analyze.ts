@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { Command } from "commander";
-import { libraryFolders, libraryOption, type LibraryFlag } from "../publisher-setup";
+import { libraryFolders, libraryOption, type LibraryFlag } from "../library-option";
 
 async function analyze(path: string | undefined, flags: LibraryFlag): Promise<void> {
   const { streamLines } = await import("@/publisher/files");

@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { Command } from "commander";
-import { libraryFolders, libraryOption, type LibraryFlag } from "../publisher-setup";
+import { libraryFolders, libraryOption, type LibraryFlag } from "../library-option";
 
 interface CheckFlags extends LibraryFlag {
   write?: boolean;

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { libraryFolders, libraryOption, type LibraryFlag } from "../publisher-setup";
+import { libraryFolders, libraryOption, type LibraryFlag } from "../library-option";
 
 async function conjugate(lemmas: string[], flags: LibraryFlag): Promise<void> {
   const { createVerbFinder } = await import("@/publisher/find-verb");

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Command, InvalidArgumentError } from "commander";
-import { withStore } from "../publisher-setup";
+import { withStore } from "../with-store";
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_BODY_LENGTH = 2000;

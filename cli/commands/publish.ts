@@ -1,5 +1,18 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
 import { Command } from "commander";
-import { libraryFolders, libraryOption, withStore, type LibraryFlag } from "../publisher-setup";
+import { storeOptions } from "../environment";
+import { libraryFolders, libraryOption, type LibraryFlag } from "../library-option";
+import { withStore } from "../with-store";
+
+/** A text may be published before a server's first start, but more often the command was run in the wrong folder. */
+async function warnOfNewDatabase(): Promise<void> {
+  const { dataDir, databaseUrl } = storeOptions();
+  if (databaseUrl !== undefined) return;
+  const { DATABASE_FILE } = await import("@/server/store/sqlite");
+  if (existsSync(join(dataDir, DATABASE_FILE))) return;
+  console.error(`Starting a new database in ${dataDir}. If your server already has one, set DATA_DIR to its folder.`);
+}
 
 async function publishFiles(paths: string[], flags: LibraryFlag & { replace?: boolean }): Promise<void> {
   const { israelDay } = await import("@/domain/calendar");
@@ -13,12 +26,11 @@ async function publishFiles(paths: string[], flags: LibraryFlag & { replace?: bo
   const manuscripts = paths.map((path) => readManuscript(path, library));
   for (const line of manuscripts.flatMap(describeFindings)) console.log(line);
   refuseUnready(manuscripts);
+  await warnOfNewDatabase();
 
   const now = new Date();
-  const onProgress = progressReporter("Making audio and pictures");
-  const outcome = await withStore((store) =>
-    publish(store, manuscripts, library, { replace: flags.replace, onProgress }),
-  );
+  const options = { replace: flags.replace, onProgress: progressReporter("Making audio and pictures") };
+  const outcome = await withStore((store) => publish(store, manuscripts, library, options), { mustExist: false });
   for (const { id, publishDate, change } of outcome.items) {
     const timing = publishDate > israelDay(now) ? `held until ${publishDate}` : `dated ${publishDate}`;
     console.log(`${id}: ${change}, ${timing}`);

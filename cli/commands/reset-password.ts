@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { text } from "node:stream/consumers";
 import { Command } from "commander";
-import { storeOptions } from "../environment";
+import { withStore } from "../with-store";
 
 /** None can be mistaken for another when read out or copied by hand. */
 const CLEAR_CHARACTERS = "abcdefghjkmnpqrstuvwxyz23456789";
@@ -17,10 +17,8 @@ export const resetPasswordCommand = new Command("reset-password")
   .option("--stdin", "read the new password from standard input, instead of making one up")
   .action(async (email: string, { stdin }: { stdin?: boolean }) => {
     const password = stdin ? (await text(process.stdin)).replace(/[\r\n]+$/, "") : randomPassword();
-    const { openStore } = await import("@/server/store");
     const { resetPassword } = await import("@/server/auth/reset-password");
-    const store = await openStore({ ...storeOptions(), mustExist: true });
-    await resetPassword(store, email, password).finally(() => store.close());
+    await withStore((store) => resetPassword(store, email, password));
     console.log(`${email} is signed out on every device.`);
     if (!stdin) console.log(`New password: ${password}`);
   });

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { withStore } from "../publisher-setup";
+import { withStore } from "../with-store";
 
 export const withdrawCommand = new Command("withdraw")
   .description("take an article or song off learners' phones; the words that they saved stay")

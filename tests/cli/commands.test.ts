@@ -72,7 +72,13 @@ test("a teacher checks, ticks, publishes, announces and withdraws a text", async
   expect(existsSync(desk.path("data"))).toBe(false);
   expect(run(["check", "--write", file]).status).toBe(1);
   desk.write("My Text.txt", readFileSync(file, "utf8").replace("[ ] no entry", "[x] no entry"));
-  expect(run(["publish", file])).toMatchObject({ status: 0, stdout: expect.stringContaining("my-text: published") });
+  expect(run(["publish", file])).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining("my-text: published"),
+    stderr: expect.stringContaining(`Starting a new database in ${desk.path("data")}.`),
+  });
+  expect(run(["publish", file])).toMatchObject({ stdout: expect.stringContaining("my-text: unchanged"), stderr: "" });
+  expect(run(["withdraw", "nothing"]).stderr).toBe('error: No item "nothing" has been published.\n');
   expect(run(["notice", "--title", "New", "--body", "Read it", "--item", "my-text"]).status).toBe(0);
 
   const store = await openStore({ dataDir: desk.path("data") });
@@ -110,7 +116,8 @@ test.each([
   [["check", "missing.txt"], "", "There is no file missing.txt."],
   [["analyze", "cli"], "", "cli is a folder, not a file."],
   [["analyze"], Buffer.from([0xf9, 0xec, 0xe5, 0xed]), "The input is not UTF-8 text."],
-  [["withdraw", "nothing"], "", 'No item "nothing" has been published.'],
+  [["withdraw", "my-text"], "", "Cannot open the database in"],
+  [["notice", "--title", "New", "--body", "Read it"], "", "Cannot open the database in"],
 ])("%j fails with one line", (args, input, message) => {
   const { status, stdout, stderr } = run(args, input);
   expect({ status, stdout }).toEqual({ status: 1, stdout: "" });

@@ -2,7 +2,6 @@ import { statSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { InvalidArgumentError, Option } from "commander";
 import type { LibraryFolders } from "@/publisher/library";
-import type { Store } from "@/server/store";
 import { packageRoot, storeOptions } from "./environment";
 
 export interface LibraryFlag {
@@ -21,14 +20,4 @@ export function libraryOption(): Option {
 
 export function libraryFolders({ library }: LibraryFlag): Required<LibraryFolders> {
   return { contentDir: join(packageRoot, "content"), ownDir: library ?? join(storeOptions().dataDir, "library") };
-}
-
-export async function withStore<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
-  const { openStore } = await import("@/server/store");
-  const store = await openStore(storeOptions());
-  try {
-    return await work(store);
-  } finally {
-    await store.close();
-  }
 }
