@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     // Its backup rules also keep the databases and tokens out of a phone-to-phone transfer, which ignores allowBackup.
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: true }],
+    // The same for iOS. Unlike its cache folder, a folder that is only left out of backups is never emptied.
+    "./scripts/no-ios-backup.ts",
     // Registers the icon font with iOS at launch, so that icons are there in the first frame.
     "@react-native-vector-icons/material-design-icons",
     [

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import sharp from "sharp";
+import { excludeDocuments } from "@/scripts/no-ios-backup";
 
 // What Expo's plugins would write into the native projects, with no project made.
 const config = JSON.parse(
@@ -48,6 +49,15 @@ test("Android neither backs up nor transfers the databases and tokens", () => {
     '<include domain="sharedpref" path="."/>',
     '<exclude domain="sharedpref" path="SecureStore"/>',
   ]);
+});
+
+test("iOS leaves the databases and media out of backups before the app starts, however often it is prebuilt", () => {
+  const file = "package/ios/HelloWorld/AppDelegate.swift";
+  const template = execFileSync("tar", ["-xzOf", "node_modules/expo/template.tgz", file], { encoding: "utf8" });
+  const appDelegate = excludeDocuments(template);
+  expect(appDelegate).toMatch(/didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*startReactNative/s);
+  expect(excludeDocuments(appDelegate)).toBe(appDelegate);
+  expect(config.plugins).toContain("./scripts/no-ios-backup.ts");
 });
 
 test("iOS registers the icon font", () => {
