@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { version } from "@/package.json";
 import { analyzeCommand } from "./commands/analyze";
 import { backupCommand } from "./commands/backup";
 import { checkCommand } from "./commands/check";
@@ -22,7 +23,9 @@ process.stdout.on("error", (error: NodeJS.ErrnoException) => {
   process.exit(error.code === "EPIPE" ? undefined : 1);
 });
 
-const program = new Command("hebrew-learning").description("Serves the Hebrew reading app, and publishes to it.");
+const program = new Command("hebrew-learning")
+  .description("Serves the Hebrew reading app, and publishes to it.")
+  .version(version);
 for (const command of [
   serveCommand,
   checkCommand,

@@ -19,6 +19,10 @@ const jsonLines = ({ stdout }) =>
     .split("\n")
     .map((line) => JSON.parse(line));
 
+test("--version names the release", () => {
+  expect(run(["--version"]).stdout).toBe(`${JSON.parse(readFileSync(join(root, "package.json"), "utf8")).version}\n`);
+});
+
 test("analyze prints a line for each line", () => {
   const [first, blank, last, ...more] = jsonLines(run(["analyze"], "\uFEFFשֻׁלְחָן, בֵּית־סֵפֶר!\r\n\r\nזְבַרְגּוּל NASA"));
   expect(first.tokens.map(({ lemmaPlain }) => lemmaPlain)).toEqual(["שולחן", "בית", "ספר"]);
