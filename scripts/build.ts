@@ -6,6 +6,7 @@ import path from "node:path";
 import { buildSync } from "esbuild";
 
 const WEB = "dist/web";
+const WEB_CONFIG = ["app.config.ts", "babel.config.js", "metro.config.js"];
 
 function filesIn(source: string): string[] {
   if (!existsSync(source)) return [];
@@ -21,7 +22,7 @@ function hashOf(files: string[]): string {
 
 function whenChanged(name: string, sources: string[], build: () => void): void {
   const stamp = `dist/.${name}`;
-  const files = [...sources, "scripts", "package-lock.json"].flatMap(filesIn);
+  const files = [...sources, "scripts", "package.json", "package-lock.json"].flatMap(filesIn);
   const hash = hashOf(files.filter((file) => !file.includes(".test.")));
   if (existsSync(stamp) && readFileSync(stamp, "utf8") === hash) return;
   console.error(`Building the ${name}…`);
@@ -60,4 +61,4 @@ function buildWebApp(): void {
 
 mkdirSync("dist", { recursive: true });
 whenChanged("command", ["cli", "server", "publisher", "domain"], buildCommand);
-whenChanged("web-app", ["app", "lib", "domain", "locales", "assets", "public", "app.config.ts"], buildWebApp);
+whenChanged("web-app", ["app", "lib", "domain", "locales", "assets", "public", ...WEB_CONFIG], buildWebApp);
