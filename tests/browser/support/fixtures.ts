@@ -6,6 +6,18 @@ import { startBackend, type Backend } from "./backend";
 
 export { expect };
 
+/**
+ * Chromium gives a page a new way to the network with its first request under a service worker. If routing is turned on
+ * just then, no route ever applies to that page.
+ */
+function settleServiceWorker(page: Page) {
+  return page.evaluate(async () => {
+    const { serviceWorker } = navigator;
+    if (serviceWorker.controller === null) await new Promise((resolve) => (serviceWorker.oncontrollerchange = resolve));
+    await fetch("/health");
+  });
+}
+
 /** Each test has a real backend of its own with the samples, and fails if the page throws or calls another host. */
 export const test = base.extend<{ backend: Backend; account: Account; openApp: () => Promise<Page> }>({
   backend: async ({ context }, use) => {
@@ -24,6 +36,7 @@ export const test = base.extend<{ backend: Backend; account: Account; openApp: (
   openApp: async ({ page, backend, account }, use) =>
     use(async () => {
       await signIn(page, backend.url, account.email);
+      await settleServiceWorker(page);
       return page;
     }),
 });
