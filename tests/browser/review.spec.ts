@@ -175,6 +175,20 @@ test("Space and 1–4 work, but not held down, and not on another screen", async
   await expect.poll(() => serverGrades(account)).toEqual([0, 1, 2, 3]);
 });
 
+test("one Space too many at the end of a session takes back no grade", async ({ account, openApp }) => {
+  await saveWords(account, 1);
+  const page = await openApp();
+  await openReview(page, 1);
+  await expect(left(page)).toHaveText("1 left");
+  await page.keyboard.press("Space");
+  await page.keyboard.press("3");
+  await expect(summary(page).locator(":focus")).toBeVisible();
+  await page.keyboard.press("Space");
+  await expect.poll(() => serverGrades(account)).toEqual([2]);
+  await page.keyboard.press("Tab");
+  await expect(summary(page).getByRole("button", { name: "Undo" })).toBeFocused();
+});
+
 test("Undo takes back a grade that has synced, from the summary too", async ({ account, openApp }) => {
   const words = await saveWords(account, 2);
   const page = await openApp();

@@ -32,7 +32,8 @@ export function Dialog({ title, opensUnderFinger = false, onClose, actions, chil
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View collapsable={false} style={[styles.scrim, { paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }]}>
-        <View style={styles.dialog}>
+        {/* Takes the focus first, so that a key meant for the screen behind presses no button. */}
+        <View tabIndex={-1} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.body}>
             <EnglishText variant="heading" role="heading">
               {title}
@@ -59,6 +60,8 @@ const useStyles = themedStyles((colors) => ({
     maxHeight: "100%",
     borderRadius: CORNER.control,
     backgroundColor: colors.dialog,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   body: { padding: 20, paddingBottom: 8, gap: 12 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 8, padding: 12 },
