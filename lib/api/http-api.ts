@@ -4,7 +4,7 @@ import { contentBundleSchema, feedPageSchema } from "@/domain/wire/content";
 import { syncReplySchema } from "@/domain/wire/sync";
 import { ApiError, type Api } from "./api";
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 interface Call {
   method?: "POST" | "DELETE";

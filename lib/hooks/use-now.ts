@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { onForeground } from "@/lib/platform/foreground";
 
+/** Timers stand still while a device sleeps, so the clock is asked often rather than set for midnight. */
 const MINUTE_MS = 60_000;
 
 /** The time, kept right to the minute while the screen shows. */

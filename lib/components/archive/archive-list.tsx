@@ -3,12 +3,13 @@ import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
+import { israelDay } from "@/domain/calendar";
 import type { ContentItem } from "@/domain/wire/content";
 import type { Learner } from "@/lib/account/learner";
 import { ARCHIVE_PAGE_SIZE, readArchivePage, type ArchiveFilter } from "@/lib/db/content/items";
 import { readMarked } from "@/lib/db/learner/marks";
-import { useIsraelDay } from "@/lib/hooks/use-israel-day";
 import { useLearner } from "@/lib/hooks/use-learner";
+import { useNow } from "@/lib/hooks/use-now";
 import { issueDate } from "../today/issue-date";
 import { Button } from "../ui/button";
 import { LoadFailure, Loading, Message } from "../ui/message";
@@ -30,7 +31,7 @@ async function readRows({ content, db }: Learner, filter: ArchiveFilter, after: 
 export function ArchiveList({ filter, onShowAll }: { filter: ArchiveFilter; onShowAll: () => void }) {
   const { t } = useTranslation();
   const learner = useLearner();
-  const today = useIsraelDay();
+  const today = israelDay(useNow());
   const archive = useInfiniteQuery({
     queryKey: [...ARCHIVE_KEY, filter],
     queryFn: ({ pageParam }) => readRows(learner, filter, pageParam ?? undefined),

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DAILY_LIMIT, settingsSchema } from "@/domain/wire/learner";
-import { Field } from "../sign-in/field";
 import { IconButton } from "../ui/button";
+import { Field } from "../ui/field";
 
 const STEP = 10;
 

@@ -8,8 +8,8 @@ import { explain } from "@/lib/explain";
 import { useSession } from "@/lib/stores/session";
 import { showToast } from "@/lib/toasts";
 import { Button, IconButton } from "../ui/button";
+import { Field } from "../ui/field";
 import { EnglishText, HebrewText } from "../ui/text";
-import { Field } from "./field";
 
 export function SignInForm() {
   const { t } = useTranslation();

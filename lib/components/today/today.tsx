@@ -2,11 +2,12 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { israelDay } from "@/domain/calendar";
 import type { Learner } from "@/lib/account/learner";
 import { itemsOf, readIssue } from "@/lib/db/content/items";
 import { readMarked } from "@/lib/db/learner/marks";
-import { useIsraelDay } from "@/lib/hooks/use-israel-day";
 import { useLearner } from "@/lib/hooks/use-learner";
+import { useNow } from "@/lib/hooks/use-now";
 import { useStored } from "@/lib/hooks/use-stored";
 import { useColors } from "@/lib/theme";
 import { LoadFailure, Loading } from "../ui/message";
@@ -25,7 +26,7 @@ async function readMarkedIssue({ content, db }: Learner, today: string) {
 /** The day in Israel. When it turns, the feed is asked for the new issue. */
 function useIssueDay(): string {
   const { feed } = useLearner();
-  const today = useIsraelDay();
+  const today = israelDay(useNow());
   const askedOn = useRef(today);
   useEffect(() => {
     if (askedOn.current !== today) feed.start();

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { textSize } from "@/lib/platform/text-size";
 import { CORNER, MAX_TEXT_SCALE, themedStyles } from "@/lib/theme";
-import { EnglishText } from "../ui/text";
+import { EnglishText } from "./text";
 
 interface FieldProps extends TextInputProps {
   label: string;
