@@ -21,7 +21,14 @@ export function useArchiveDrawerOptions(): DrawerNavigationOptions {
     swipeEdgeWidth: 0,
     overlayColor: colors.scrim,
     overlayAccessibilityLabel: t("archive.back"),
-    drawerStyle: { width: Math.min(width - GAP, WIDEST), backgroundColor: colors.page, overflow: "hidden" },
+    drawerStyle: {
+      width: Math.min(width - GAP, WIDEST),
+      backgroundColor: colors.page,
+      // In the dark, the scrim alone does not set the drawer off from the screen behind.
+      borderRightWidth: 1,
+      borderRightColor: colors.border,
+      overflow: "hidden",
+    },
   };
 }
 

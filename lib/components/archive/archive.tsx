@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ArchiveFilter } from "@/lib/db/content/items";
+import { Title } from "../shell/headers";
 import { Screen } from "../shell/screen";
 import { IconButton } from "../ui/button";
-import { EnglishText } from "../ui/text";
 import { ArchiveFilters } from "./archive-filters";
 import { ArchiveList } from "./archive-list";
 
@@ -14,9 +14,7 @@ function ArchiveHeader({ onClose }: { onClose: () => void }) {
   useEffect(() => closeButton.current?.focus(), []);
   return (
     <View style={styles.header}>
-      <EnglishText variant="title" role="heading" style={styles.title}>
-        {t("screens.archive")}
-      </EnglishText>
+      <Title text={t("screens.archive")} />
       <IconButton ref={closeButton} icon="close" label={t("archive.close")} onPress={onClose} />
     </View>
   );
@@ -35,5 +33,4 @@ export function Archive({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingLeft: 16, paddingRight: 6, flexDirection: "row", alignItems: "center" },
-  title: { flex: 1 },
 });

@@ -72,12 +72,9 @@ export function VerbTable({ lexemeId }: { lexemeId: string }) {
       </SectionPage>
       <View style={styles.dock}>
         {LAYOUTS.map((choice) => (
-          <Chip
-            key={choice}
-            label={t(`conjugations.${choice}`)}
-            selected={choice === layout}
-            onPress={() => setLayout(choice)}
-          />
+          <View key={choice} style={styles.half}>
+            <Chip label={t(`conjugations.${choice}`)} selected={choice === layout} onPress={() => setLayout(choice)} />
+          </View>
         ))}
       </View>
     </>
@@ -87,5 +84,6 @@ export function VerbTable({ lexemeId }: { lexemeId: string }) {
 const styles = StyleSheet.create({
   headword: { paddingHorizontal: 4 },
   centred: { textAlign: "center" },
+  half: { flex: 1 },
   dock: { flexDirection: "row", paddingHorizontal: 12, paddingVertical: 8, gap: 8 },
 });

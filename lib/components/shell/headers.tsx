@@ -9,7 +9,7 @@ import { EnglishText } from "../ui/text";
 /** Any larger, and a title would not fit between its buttons on a small phone. */
 const TITLE_SCALE = 1.5;
 
-function Title({ text }: { text: string | undefined }) {
+export function Title({ text }: { text: string | undefined }) {
   if (text === undefined) return <View style={styles.title} />;
   return (
     <EnglishText

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { useDueSummary } from "@/lib/hooks/use-due-summary";
 import { CORNER, themedStyles, useColors } from "@/lib/theme";
 import { Icon } from "../ui/icon";
@@ -61,7 +61,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { flexDirection: "row", backgroundColor: colors.surface },
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, alignItems: "center", paddingVertical: 6 },
   label: { fontSize: 13 },
   badge: {

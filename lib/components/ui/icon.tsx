@@ -44,6 +44,7 @@ const GLYPHS = {
   refresh: "refresh",
   download: "download",
   search: "magnify",
+  sort: "sort",
   delete: "trash-can-outline",
   streak: "fire",
   export: "export-variant",

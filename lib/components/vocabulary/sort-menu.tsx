@@ -2,6 +2,7 @@ import * as Menu from "@rn-primitives/dropdown-menu";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { WORD_ORDERS, type WordOrder } from "@/lib/db/vocabulary";
+import { useLargeText } from "@/lib/hooks/use-large-text";
 import { CORNER, themedStyles, TOUCH_TARGET, useColors } from "@/lib/theme";
 import { Icon } from "../ui/icon";
 import { EnglishText } from "../ui/text";
@@ -11,6 +12,7 @@ export function SortMenu({ order, onChange }: { order: WordOrder; onChange: (ord
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const largeText = useLargeText();
   return (
     <Menu.Root style={styles.root}>
       <Menu.Trigger asChild>
@@ -18,9 +20,13 @@ export function SortMenu({ order, onChange }: { order: WordOrder; onChange: (ord
           aria-label={t("vocabulary.sortBy", { order: t(`vocabulary.orders.${order}`) })}
           style={styles.trigger}
         >
-          <EnglishText variant="detail" numberOfLines={1} style={styles.label}>
-            {t(`vocabulary.orders.${order}`)}
-          </EnglishText>
+          {largeText ? (
+            <Icon name="sort" />
+          ) : (
+            <EnglishText variant="detail" numberOfLines={1} style={styles.label}>
+              {t(`vocabulary.orders.${order}`)}
+            </EnglishText>
+          )}
           <Icon name="choices" size={22} />
         </Touchable>
       </Menu.Trigger>

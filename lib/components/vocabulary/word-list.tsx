@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { ListedWord, WordFilter } from "@/lib/db/vocabulary";
+import { useLargeText } from "@/lib/hooks/use-large-text";
 import { useNow } from "@/lib/hooks/use-now";
 import { WordRow } from "./word-row";
 
@@ -16,9 +17,12 @@ interface WordListProps {
 export const WordList = memo(function WordList({ words, filter, onOpen, onDelete, onNearEnd }: WordListProps) {
   const list = useRef<FlatList<ListedWord>>(null);
   const now = useNow();
+  const stacked = useLargeText();
   const renderItem = useCallback(
-    ({ item }: { item: ListedWord }) => <WordRow word={item} now={now} onOpen={onOpen} onDelete={onDelete} />,
-    [now, onOpen, onDelete],
+    ({ item }: { item: ListedWord }) => (
+      <WordRow word={item} now={now} stacked={stacked} onOpen={onOpen} onDelete={onDelete} />
+    ),
+    [now, stacked, onOpen, onDelete],
   );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
   return (

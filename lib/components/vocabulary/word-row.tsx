@@ -22,11 +22,13 @@ export function headwordOf({ entry, source }: ListedWord, nikudOn: boolean): str
 interface WordRowProps {
   word: ListedWord;
   now: Date;
+  /** Gives the English a line of its own, under the Hebrew. */
+  stacked: boolean;
   onOpen: (word: ListedWord) => void;
   onDelete: (word: ListedWord) => void;
 }
 
-export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: WordRowProps) {
+export const WordRow = memo(function WordRow({ word, now, stacked, onOpen, onDelete }: WordRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -44,7 +46,7 @@ export const WordRow = memo(function WordRow({ word, now, onOpen, onDelete }: Wo
         <>
           <Touchable testID="saved-word" style={styles.word} onPress={() => isMoving || onOpen(word)}>
             {headword !== undefined && <HebrewText style={styles.headword}>{headword}</HebrewText>}
-            <View style={styles.english}>
+            <View style={[styles.english, stacked && styles.wholeLine]}>
               <EnglishText numberOfLines={2} color={entry === undefined ? "quietText" : "text"}>
                 {entry?.definitions.join("; ") ?? t("vocabulary.notDownloaded")}
               </EnglishText>
@@ -93,5 +95,6 @@ const useStyles = themedStyles((colors) => ({
   },
   headword: { flexShrink: 1 },
   english: { flexGrow: 1, flexBasis: "55%", gap: 2 },
+  wholeLine: { flexBasis: "100%" },
   state: { fontWeight: "600" },
 }));
