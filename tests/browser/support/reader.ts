@@ -2,6 +2,7 @@ import { articleOf } from "@/bench/browser/texts";
 import { recordAudio } from "./audio";
 import { test as base, expect } from "./fixtures";
 import { publishTo } from "./library";
+import { signIn } from "./sign-in";
 
 const inOrder = (records) => records.toSorted((a, b) => a.order - b.order);
 
@@ -18,7 +19,7 @@ export function textOf(feed, item) {
   return { ...item, lines, tokens: lines.flatMap(({ tokens }) => tokens) };
 }
 
-async function readerOn({ page, backend, account, openApp }) {
+async function readerOn({ page, backend, account }) {
   const audio = await recordAudio(page, backend.url);
   const feed = await account.feed();
   // Newest first, so that whichever is found first is on Today.
@@ -28,7 +29,7 @@ async function readerOn({ page, backend, account, openApp }) {
   let signedIn;
 
   async function enter() {
-    await (signedIn ??= openApp());
+    await (signedIn ??= signIn(page, backend.url, account.email));
   }
 
   return {
@@ -67,7 +68,7 @@ async function readerOn({ page, backend, account, openApp }) {
 }
 
 export const test = base.extend<{ reader: Awaited<ReturnType<typeof readerOn>> }>({
-  reader: async ({ page, backend, account, openApp }, use) => use(await readerOn({ page, backend, account, openApp })),
+  reader: async ({ page, backend, account }, use) => use(await readerOn({ page, backend, account })),
 });
 
 /** A real finger, as a mouse does not swipe. */
