@@ -1,4 +1,5 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
+import { stemBeforeEi } from "../inflection/nominal-endings";
 import { WORD_BREAK } from "../words/tokenize";
 import { append, skeletonOf } from "./entry-index";
 import { asWritten, partsOf, readingsIn, wordsOf, type Part, type Slot } from "./expression-parts";
@@ -16,8 +17,10 @@ const wordings = ({ lemma, plural }: DictionaryEntry): string[][] =>
 
 /** Whether the second word is an adjective, which follows the first into the plural and takes the article with it. */
 function agreesWithHead({ lemma, plural }: DictionaryEntry): boolean | undefined {
-  const [singular, many] = [wordsOf(lemma)[1], wordsOf(plural)[1]];
-  return many === undefined || plural === lemma ? undefined : singular !== many;
+  const [heads, many] = wordsOf(plural);
+  if (many === undefined || plural === lemma) return undefined;
+  // The second noun of רָאשֵׁי עָרִים follows into the plural too, but after a construct.
+  return many !== wordsOf(lemma)[1] && stemBeforeEi(heads) === undefined;
 }
 
 /**

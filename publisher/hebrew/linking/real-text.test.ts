@@ -63,6 +63,16 @@ describe("neighbours", () => {
     expect(words.map(({ expression }) => expression?.pos)).toEqual([undefined, "name", "name"]);
   });
 
+  test.each([
+    ["רֹאשׁ הָעִיר", "mayor"],
+    ["לְרָאשֵׁי הֶעָרִים", "mayor"],
+    ["בֶּן הַדּוֹד", "cousin"],
+    ["הָרֹאשׁ הֵעִיר", undefined],
+    ["הראש העיר", undefined],
+  ])("a construct whose two words both take the plural has the article inside: %s", (text, sense) => {
+    expect(analyze(text)[0].expression?.definitions[0].split(/[ ,]/)[0]).toBe(sense);
+  });
+
   test("a definition's own article is not glossed twice", () => expect(shown(analyze("הַמִּקְרָא")[0])[1]).toBe("Bible"));
 
   test("a verb that opens a clause may be a command, and then has no tense", () => {
