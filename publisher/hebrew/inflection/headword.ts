@@ -2,13 +2,15 @@ import { stripNikud } from "@/domain/nikud";
 import type { Grammar } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { KAMATZ, SEGOL } from "../letters";
+import { KAMATZ, KAMATZ_KATAN, SEGOL } from "../letters";
 import { NONE } from "./cells";
 import { inheritKamatzKatan, markKamatzKatan } from "./kamatz-katan";
 import { stemBeforeEi } from "./nominal-endings";
 import { at, lastVowel, readStem } from "./stem";
 import { countFullVowels, endsInHelpingVowel, stressFromTranslit, stressKeptFrom } from "./stress";
 
+/** The first vowel of מָעֳמָד is an o, though the entry's מֻעֲמָד does not show it. */
+const KAMATZ_BEFORE_ITS_ECHO = /\u05B8(?=\p{M}*[אהחע]\u05B3)/u;
 const LOAN_PLURAL_WITH_HEBREW_STRESS = /\u05B8\u05BC?או\u05B9ת$/;
 
 /** An entry's lemma, and the sounds that its other forms take from it. */
@@ -34,13 +36,13 @@ export class Headword {
 
   /** Another pointing of the lemma. */
   variant(nikud: string, grammar: Grammar): InflectedForm {
-    const marked = markKamatzKatan(nikud, this.entry.translit);
+    const marked = markKamatzKatan(nikud, this.entry.translit).replace(KAMATZ_BEFORE_ITS_ECHO, KAMATZ_KATAN);
     return { nikud: marked, vowelsAfterStress: this.stressOfVariant(marked), grammar, secondary: true };
   }
 
   private stressOfVariant(nikud: string): number {
     const addsUnstressedHe = nikud.endsWith("ה") && stripNikud(nikud).length > stripNikud(this.nikud).length;
-    if (this.keepsStress || (addsUnstressedHe && this.entry.pos === "adverb")) {
+    if ((this.keepsStress && this.stress > 0) || (addsUnstressedHe && this.entry.pos === "adverb")) {
       return stressKeptFrom(this.nikud, this.stress, nikud);
     }
     if (this.stress === 0) return Number(lastVowel(readStem(nikud)) === SEGOL && endsInHelpingVowel(nikud));

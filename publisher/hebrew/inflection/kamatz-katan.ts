@@ -5,11 +5,13 @@ import {
   HOLAM_ON_VAV,
   KAMATZ,
   KAMATZ_KATAN,
+  KUBUTZ,
   parseLetters,
   PATAH,
   SHVA,
   writeLetters,
 } from "../letters";
+import { isGuttural } from "../words/units";
 import { at } from "./stem";
 import { endsInHelpingVowel } from "./stress";
 
@@ -49,4 +51,14 @@ export function inheritKamatzKatan(markedLemma: string, form: string): string {
       return vowel === KAMATZ_KATAN || isShortened ? { ...current, vowel: KAMATZ_KATAN } : current;
     }),
   );
+}
+
+const ECHO_OF_O: Record<string, string> = { [HATAF_PATAH]: HATAF_KAMATZ, [PATAH]: KAMATZ_KATAN };
+
+/** Before a guttural, hufal is as often pointed with an "o": הָעֳבַר for הֻעֲבַר, and הָעָבְרוּ for הֻעַבְרוּ. */
+export function hufalWithO(form: string): string | undefined {
+  const [prefix, guttural, ...rest] = parseLetters(form);
+  const echo = guttural && ECHO_OF_O[guttural.vowel];
+  if (prefix?.vowel !== KUBUTZ || !guttural || echo === undefined || !isGuttural(guttural.char)) return undefined;
+  return writeLetters([{ ...prefix, vowel: KAMATZ_KATAN }, { ...guttural, vowel: echo }, ...rest]);
 }

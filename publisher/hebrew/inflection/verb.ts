@@ -3,6 +3,7 @@ import type { InflectedForm } from "../inflected-form";
 import { DAGESH } from "../letters";
 import { exceptionalForms, NONE, type Spellings, type TableCell, VERB_CELLS, type VerbCell } from "./cells";
 import { futureTense, imperative, withEitherVowel } from "./future-tense";
+import { hufalWithO } from "./kamatz-katan";
 import { pastTense } from "./past-tense";
 import { constructParticiple, presentTense } from "./present-tense";
 import { principalParts, type Verb } from "./principal-parts";
@@ -63,5 +64,9 @@ export function inflectVerb(entry: DictionaryEntry): InflectedForm[] | undefined
     const grammar = { tense: "present", person: "-", gender: "m", number: "pl", construct: true } as const;
     forms.push({ nikud: participle, vowelsAfterStress: 0, grammar, secondary: true });
   }
-  return forms;
+  if (verb.binyan !== "hufal") return forms;
+  return forms.flatMap((form) => {
+    const nikud = hufalWithO(form.nikud);
+    return nikud === undefined ? [form] : [form, { ...form, nikud, secondary: true }];
+  });
 }

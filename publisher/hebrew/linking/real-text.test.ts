@@ -106,6 +106,11 @@ test.each([
   ["לוֹמַר", "לומר", "lomár"],
   ["מוֹרוֹתָיו", "מורותיו", "morotáv"],
   ["נְשׁוֹת", "נשות", "neshót"],
+  ["מָעֳסָקִים", "מועסקים", "mo'osakím"],
+  ["הָעָבְרוּ", "הועברו", "ho'ovrú"],
+  ["הָעֳבַר", "הועבר", "ho'ovár"],
+  ["מָעֳמָד", "מועמד", "mo'omád"],
+  ["קִיוֹסְק", "קיוסק", "kiyósk"],
   ["לְפַאֲתֵי", "לפאתי", "lefa'atéi"],
 ])("%s is spelled %s and said %s", (text, plain, translit) => {
   expect(analyze(text)[0]).toMatchObject({ plain, translit, sure: true });

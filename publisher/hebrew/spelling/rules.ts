@@ -1,4 +1,17 @@
-import { GERESH, HATAF_KAMATZ, HIRIK, HOLAM, KAMATZ, KUBUTZ, PATAH, SEGOL, SHVA, TSERE, isHataf } from "../letters";
+import {
+  GERESH,
+  HATAF_KAMATZ,
+  HIRIK,
+  HOLAM,
+  KAMATZ,
+  KAMATZ_KATAN,
+  KUBUTZ,
+  PATAH,
+  SEGOL,
+  SHVA,
+  TSERE,
+  isHataf,
+} from "../letters";
 import type { Sound } from "../sounds/sound";
 import { isBare, takesNoDagesh, type Unit } from "../words/units";
 
@@ -14,6 +27,8 @@ function takesVav(units: readonly Unit[], unit: Unit, at: number, sound: Sound |
   // ראש and פה have their vowel letter already, yet לקרוא takes a vav too.
   if (unit.vowel === HOLAM)
     return !isSilent(next) || (next?.char === "א" && at > 0 && at + 2 === units.length && unit.char !== "ל");
+  // A guttural only echoes the o before it: מועסק.
+  if (units[at - 1]?.vowel === KAMATZ_KATAN) return false;
   if (unit.vowel === HATAF_KAMATZ)
     return units[at - 1]?.vowel !== KAMATZ || (at === 1 && "הבל".includes(units[0]?.char ?? ""));
   return at + 2 < units.length;
