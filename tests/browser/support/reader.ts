@@ -2,7 +2,6 @@ import { articleOf } from "@/bench/browser/texts";
 import { recordAudio } from "./audio";
 import { test as base, expect } from "./fixtures";
 import { publishTo } from "./library";
-import { signIn } from "./sign-in";
 
 const inOrder = (records) => records.toSorted((a, b) => a.order - b.order);
 
@@ -19,7 +18,7 @@ export function textOf(feed, item) {
   return { ...item, lines, tokens: lines.flatMap(({ tokens }) => tokens) };
 }
 
-async function readerOn({ page, backend, account }) {
+async function readerOn({ page, backend, account, openApp }) {
   const audio = await recordAudio(page, backend.url);
   const feed = await account.feed();
   // Newest first, so that whichever is found first is on Today.
@@ -29,7 +28,7 @@ async function readerOn({ page, backend, account }) {
   let signedIn;
 
   async function enter() {
-    await (signedIn ??= signIn(page, backend.url, account.email));
+    await (signedIn ??= openApp());
   }
 
   return {
@@ -68,7 +67,7 @@ async function readerOn({ page, backend, account }) {
 }
 
 export const test = base.extend<{ reader: Awaited<ReturnType<typeof readerOn>> }>({
-  reader: async ({ page, backend, account }, use) => use(await readerOn({ page, backend, account })),
+  reader: async ({ page, backend, account, openApp }, use) => use(await readerOn({ page, backend, account, openApp })),
 });
 
 /** A real finger, as a mouse does not swipe. */
