@@ -9,12 +9,7 @@ export async function loadPreferences(db: LearnerDb): Promise<void> {
   usePreferences.setState(await readPreferences(db));
 }
 
-/** Shows the change at once, and takes it back if it cannot be stored. */
-export function changePreferences(db: LearnerDb, changes: Partial<Preferences>): void {
-  const before = usePreferences.getState();
-  usePreferences.setState(changes);
-  storePreferences(db, changes).catch((error: unknown) => {
-    usePreferences.setState(before);
-    showProblem(error);
-  });
+/** Stored before it applies, so that a change that the learner has seen outlives the app. A failure is shown. */
+export function changePreferences(db: LearnerDb, changes: Partial<Preferences>): Promise<void> {
+  return storePreferences(db, changes).then(() => usePreferences.setState(changes), showProblem);
 }

@@ -59,7 +59,7 @@ function SpeedButton() {
       label={t("reader.rate", { rate })}
       aria-label={t("reader.speed", { rate })}
       style={styles.speed}
-      onPress={() => changePreferences(db, { audioRate: next })}
+      onPress={() => void changePreferences(db, { audioRate: next })}
     />
   );
 }

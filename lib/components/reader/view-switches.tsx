@@ -31,7 +31,11 @@ export function ViewSwitches() {
   return (
     <>
       <ViewSwitch label={t("reader.translations")} on={translateAll} onPress={session.toggleTranslations} />
-      <ViewSwitch label={t("reader.nikud")} on={nikudOn} onPress={() => changePreferences(db, { nikudOn: !nikudOn })} />
+      <ViewSwitch
+        label={t("reader.nikud")}
+        on={nikudOn}
+        onPress={() => void changePreferences(db, { nikudOn: !nikudOn })}
+      />
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { startTransition, useOptimistic } from "react";
 import { useTranslation } from "react-i18next";
 import { Switch, View } from "react-native";
 import { AUDIO_RATES } from "@/domain/wire/learner";
+import type { Preferences } from "@/lib/db/learner/settings";
 import { useLearner } from "@/lib/hooks/use-learner";
 import { changePreferences, usePreferences } from "@/lib/stores/preferences";
 import { CORNER, PALETTES, themedStyles, useColors } from "@/lib/theme";
@@ -13,13 +15,27 @@ import { DailyLimitField } from "./daily-limit-field";
 /** Pale in both palettes. A browser takes the colour for "on" from a prop of its own. */
 const THUMB = { thumbColor: PALETTES.light.primaryTint, activeThumbColor: PALETTES.light.primaryTint };
 
+/** A switch or a stepper must follow the finger, so these values run ahead of what is stored. */
+function usePreferenceForm() {
+  const { db } = useLearner();
+  const [shown, show] = useOptimistic(usePreferences(), (before, changes: Partial<Preferences>) => ({
+    ...before,
+    ...changes,
+  }));
+  const change = (changes: Partial<Preferences>) =>
+    startTransition(async () => {
+      show(changes);
+      await changePreferences(db, changes);
+    });
+  return { ...shown, change };
+}
+
 export function StudyPreferences() {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { db } = useLearner();
-  const { nikudOn, audioRate, dailyLimit } = usePreferences();
-  const setNikud = (on: boolean) => changePreferences(db, { nikudOn: on });
+  const { nikudOn, audioRate, dailyLimit, change } = usePreferenceForm();
+  const setNikud = (on: boolean) => change({ nikudOn: on });
   return (
     <Section title={t("settings.studying")}>
       <View style={styles.switchRow}>
@@ -49,12 +65,12 @@ export function StudyPreferences() {
                 key={rate}
                 label={t("settings.rate", { rate: rate === 1 ? "1.0" : rate })}
                 selected={rate === audioRate}
-                onPress={() => changePreferences(db, { audioRate: rate })}
+                onPress={() => change({ audioRate: rate })}
               />
             ))}
           </View>
         </View>
-        <DailyLimitField limit={dailyLimit} onChange={(limit) => changePreferences(db, { dailyLimit: limit })} />
+        <DailyLimitField limit={dailyLimit} onChange={(limit) => change({ dailyLimit: limit })} />
       </View>
     </Section>
   );
