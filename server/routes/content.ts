@@ -6,12 +6,11 @@ import type { Context, Routes } from "../context";
 import { notFound } from "../errors";
 import { idParamsSchema } from "./schemas";
 
+const BAD_CURSOR = "since must be the cursor of an earlier reply: an ISO 8601 time.";
+
 const feedQuerySchema = z.object({
   since: z
-    .union(
-      [z.iso.datetime({ offset: true }), z.literal("")],
-      "since must be the cursor of an earlier reply: an ISO 8601 time.",
-    )
+    .union([z.iso.datetime({ offset: true, error: BAD_CURSOR }), z.literal("")], BAD_CURSOR)
     .optional()
     .describe("The cursor of the last reply. Without it, the download starts from the beginning"),
 });

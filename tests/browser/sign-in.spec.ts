@@ -91,6 +91,18 @@ test("a second tab says so, and takes over when the first closes", async ({ open
   await expect(second.getByTestId("item-card").first()).toBeVisible();
 });
 
+test("a launch that fails says why, and can be tried again", async ({ page, backend }) => {
+  await page.addInitScript(() => {
+    if (sessionStorage.failed) return;
+    sessionStorage.failed = true;
+    navigator.locks.request = () => Promise.reject(new Error("Storage is blocked"));
+  });
+  await page.goto(backend.url);
+  await expect(page.getByText("Storage is blocked")).toBeVisible();
+  await page.getByRole("button", { name: "Retry" }).tap();
+  await expect(page.getByTestId("email")).toBeVisible();
+});
+
 test("an unknown link gets a plain message and a way home", async ({ openApp, backend }) => {
   const page = await openApp();
   await page.goto(`${backend.url}/no/such/page`);

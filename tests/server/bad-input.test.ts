@@ -22,7 +22,7 @@ test.each([
   ["POST", "/sync?cursor=soon", [], 400, /^cursor/],
   ["POST", "/sync?cursor=1.1.99999999999", [], 400, /^cursor/],
   ["POST", "/sync?cursor=0&cursor=0", [], 400, /^cursor/],
-  ["GET", "/feed?since=yesterday", undefined, 400, /^since/],
+  ["GET", "/feed?since=yesterday", undefined, 400, /^since must be the cursor/],
   ["GET", "/feed?since=2027-02-30T00:00:00Z", undefined, 400, /since/],
   ["GET", "/lexemes", undefined, 400, /^ids/],
   ["GET", `/lexemes?ids=${manyIds}`, undefined, 400, /at most 100/],

@@ -1,5 +1,6 @@
 import { NotoSerifHebrew_400Regular } from "@expo-google-fonts/noto-serif-hebrew/400Regular";
 import { NotoSerifHebrew_700Bold } from "@expo-google-fonts/noto-serif-hebrew/700Bold";
+import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
@@ -8,6 +9,7 @@ import { launch } from "@/lib/account/lifecycle";
 import { explain } from "@/lib/explain";
 import { recordProblem } from "@/lib/problem-log";
 import { useSession } from "@/lib/stores/session";
+import { Button } from "../ui/button";
 import { Message } from "../ui/message";
 import { CopyLogButton } from "./crash-boundary";
 import { Screen } from "./screen";
@@ -32,7 +34,12 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   return (
     <Screen>
       <Message icon="problem" text={phase === "failed" ? explain(failure) : t("launch.openElsewhere")}>
-        {phase === "failed" && <CopyLogButton />}
+        {phase === "failed" && (
+          <>
+            <Button label={t("common.retry")} onPress={() => void reloadAppAsync().catch(recordProblem)} />
+            <CopyLogButton />
+          </>
+        )}
       </Message>
     </Screen>
   );
