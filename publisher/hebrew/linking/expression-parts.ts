@@ -109,7 +109,8 @@ export function readingsIn(part: Part, slot: Slot, written: Reading[]): Reading[
   const inflected = own.filter((reading) => reading.cost < limit && isInflectionOf(part, reading));
   if (written.length === 0) return inflected;
 
-  const rivals = own.length > 0 ? own : part.expression.pos === "name" ? [] : sound;
+  // Where the expression names the word's lemma, no look-alike will do: the חַוַּת of חַוַּת דַּעַת is no farm.
+  const rivals = part.lemma !== undefined || part.expression.pos === "name" ? own : sound;
   const alike = rivals.filter(({ shape }) => laterVowels(part.shape).endsWith(laterVowels(shape)));
   const readings = [...new Set([...alike, ...inflected])];
   return readings.length > 0 ? readings : own.length > 0 ? own : written;

@@ -73,6 +73,15 @@ describe("neighbours", () => {
     expect(analyze(text)[0].expression?.definitions[0].split(/[ ,]/)[0]).toBe(sense);
   });
 
+  test.each([
+    ["חַוַּת דַּעַת", 0],
+    ["בְּרִית מִילָה", 1],
+    ["ללא הרף", 1],
+  ])("in %s, a word with no entry links to the expression, not to a look-alike", (text, at) => {
+    const { candidates, expression } = analyze(text)[at];
+    expect(candidates.map(({ entry }) => entry)).toEqual([expression]);
+  });
+
   test("a definition's own article is not glossed twice", () => expect(shown(analyze("הַמִּקְרָא")[0])[1]).toBe("Bible"));
 
   test("a verb that opens a clause may be a command, and then has no tense", () => {
