@@ -1,9 +1,15 @@
-import type { AnalyzedWord } from "../hebrew/analysis";
+import type { AnalyzedWord, Candidate } from "../hebrew/analysis";
 import { isPointed, proposedReadings } from "./readings";
 import { sensesOf, type SenseEvidence } from "./sense-evidence";
 
 const MAX_ENTRY_OPTIONS = 8;
 const RANK = { formShown: 0, senseShown: 1, commonestSense: 2, otherSense: 3, noEntry: 4, againstTheNikud: 5 };
+
+/** שָׁרָה is shára or shará, and only the tense tells a publisher which. */
+function tenseNote({ entry, grammar: { tense } }: Candidate, { candidates }: AnalyzedWord): string {
+  const hasOtherTense = candidates.some((other) => other.entry === entry && other.grammar.tense !== tense);
+  return hasOtherTense && tense !== undefined ? ` (${tense})` : "";
+}
 
 /** The choices for a word, as they are written after a box, the likeliest first. */
 export function optionsFor(word: AnalyzedWord, evidence: SenseEvidence): string[] {
@@ -16,7 +22,7 @@ export function optionsFor(word: AnalyzedWord, evidence: SenseEvidence): string[
     const shown = evidence.sensesShown(entry);
     return sensesOf(candidate).map((sense, index) => {
       const byDictionary = fitsNoEntry ? RANK.againstTheNikud : index === 0 ? RANK.commonestSense : RANK.otherSense;
-      const text = `${entry.id}: ${sense}${isSoundInDoubt ? ` | say ${translit}` : ""}`;
+      const text = `${entry.id}: ${sense}${isSoundInDoubt ? ` | say ${translit}${tenseNote(candidate, word)}` : ""}`;
       const byTranslation = evidence.formsShown([candidate], [sense]).length > 0 ? RANK.formShown : RANK.senseShown;
       return { text, rank: shown.includes(sense) ? byTranslation : byDictionary };
     });

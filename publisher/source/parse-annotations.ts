@@ -5,6 +5,7 @@ const TIME = String.raw`(?:\d+:){0,2}\d+(?:[.,]\d+)?`;
 const TIME_SPAN = new RegExp(String.raw`(?:^|\s)(${TIME}) ?(?:[-–—]|to) ?(${TIME})$`);
 const SCOPE = / ?\((\d+|everywhere)\)$/i;
 const READING = /(?:^|\| ?|(?<=^no entry),? )say\b:? ?(.*)$/i;
+const TENSE_NOTE = / ?\((past|present|future|imperative|infinitive)\)$/i;
 const ENTRY_AND_SENSE = /^([a-z0-9][a-z0-9-]*) ?(?:: ?(.*))?$/i;
 
 function secondsOf(time: string): number {
@@ -31,7 +32,7 @@ export function parseWordNote(value: string, line: number): WordNote {
 
 /** What follows a ticked box: "entry-id: sense | say reading", or "no entry | say reading". */
 export function parseChoice(value: string, line: number): Choice {
-  const reading = READING.exec(value)?.[1];
+  const reading = READING.exec(value)?.[1]?.replace(TENSE_NOTE, "");
   if (reading === "") throw new PublishingError('Write how the word is read after "say".');
   const link = value.replace(READING, "").trim();
   if (/^no (entry|expression),?$/i.test(link) || (link === "" && reading !== undefined)) return { line, reading };

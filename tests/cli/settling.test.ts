@@ -75,6 +75,23 @@ test("an abbreviation is said as its entry has it, unless the publisher says oth
   });
 });
 
+test("readings that differ in tense name it, and can be ticked as they stand", () => {
+  desk.write(
+    "library/dictionary.tsv",
+    "id\tlemma\tplain\ttranslit\tpos\tdefinitions\troot\tbinyan\tpresent\tfuture\tinfinitive\n" +
+      "shar-sing\tשָׁר\tשר\tshar\tverb\tto sing\tש-י-ר\tpaal\tשָׁר\tיָשִׁיר\tלָשִׁיר\n",
+  );
+  const written = proposed(read("שָׁרָה\nLa la\n"));
+  for (const [translit, tense] of [
+    ["shára", "past"],
+    ["shará", "present"],
+  ]) {
+    const choice = `shar-sing: to sing | say ${translit} (${tense})`;
+    const ticked = desk.read(written.replace(`[ ] ${choice}`, `[x] ${choice}`));
+    expect(links(ticked)[0]).toMatchObject({ translit, forms: [{ grammar: { tense } }] });
+  }
+});
+
 test("a link that the translation speaks against is asked about", () => {
   const rare = "sefer-scroll\tסֵפֶר\tספר\tséfer\tnoun\tscroll\t4\tm\tסְפָרִים";
   desk.write(
