@@ -41,6 +41,21 @@ export const isHebrewLetter = (char: string): boolean => char >= "א" && char <=
 export const isHataf = (vowel: string): boolean => vowel >= HATAF_SEGOL && vowel <= HATAF_KAMATZ;
 export const isVowelMark = (char: string): boolean => (char >= SHVA && char <= KUBUTZ) || char === KAMATZ_KATAN;
 
+export const isOneOf =
+  (chars: string) =>
+  ({ char }: Pick<Letter, "char">): boolean =>
+    char !== "" && chars.includes(char);
+export const isGuttural = isOneOf("אהחע");
+export const refusesDagesh = isOneOf("אהחער");
+export const isShuruk = ({ char, vowel, dagesh }: Letter): boolean => char === "ו" && dagesh && vowel === "";
+
+/** The vowel that a hataf is short for, which is also the one that a prefix takes before it. */
+export const FULL_VOWEL_OF_HATAF: Partial<Record<string, string>> = {
+  [HATAF_PATAH]: PATAH,
+  [HATAF_SEGOL]: SEGOL,
+  [HATAF_KAMATZ]: KAMATZ_KATAN,
+};
+
 /** Cantillation, meteg, rafe and the scribes' dots. */
 const isIgnoredMark = (char: string): boolean =>
   (char >= "\u0591" && char <= "\u05AF") || "\u05BD\u05BF\u05C4\u05C5".includes(char);

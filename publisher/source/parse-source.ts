@@ -5,8 +5,8 @@ import { parseAudio, parseChoice, parseWordNote } from "./parse-annotations";
 import { parseHeader } from "./parse-header";
 import { sentencesOf, type Located, type SourcePicture, type SourceSentence, type SourceText } from "./source-text";
 
-export const MAX_SENTENCES = 2000;
-export const MAX_PICTURES = 50;
+const MAX_SENTENCES = 2000;
+const MAX_PICTURES = 50;
 const MAX_UNTRANSLATED_LISTED = 5;
 export const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
 

@@ -4,7 +4,7 @@ import { sentencesOf, type SourceText } from "./source-text";
 
 const REQUIRED_FIELDS = ["Kind", "Level", "Date"];
 
-export function noteLines({ word, scope, options }: Question): string[] {
+function noteLines({ word, scope, options }: Question): string[] {
   const star = scope === undefined ? `* ${word.surface}` : `* ${word.surface} (${scope})`;
   return [`  ${star}`, ...options.map((option) => `    [ ] ${option}`)];
 }

@@ -1,4 +1,4 @@
-import { HATAF_PATAH, HATAF_SEGOL, HIRIK, HOLAM, isHataf, PATAH, SEGOL, SHVA, TSERE } from "../letters";
+import { HATAF_PATAH, HATAF_SEGOL, HIRIK, HOLAM, PATAH, SEGOL, SHVA, TSERE, isGuttural, isHataf } from "../letters";
 import type { Spellings } from "./cells";
 import type { Verb } from "./principal-parts";
 import {
@@ -10,13 +10,12 @@ import {
   endsInGuttural,
   endsInSilentHe,
   hasVowelLetter,
-  isGuttural,
   lastVowel,
   letter,
   shvaFor,
-  type Stem,
   takesSoftSound,
   withLastVowel,
+  type Stem,
 } from "./stem";
 import { attachConsonant, beforeVowel, EE, kindOf, OO, type StemKind } from "./verb-endings";
 

@@ -6,12 +6,12 @@ import {
   KAMATZ,
   KAMATZ_KATAN,
   KUBUTZ,
-  parseLetters,
   PATAH,
   SHVA,
+  isGuttural,
+  parseLetters,
   writeLetters,
 } from "../letters";
-import { isGuttural } from "../words/units";
 import { at } from "./stem";
 import { endsInHelpingVowel } from "./stress";
 
@@ -59,6 +59,6 @@ const ECHO_OF_O: Record<string, string> = { [HATAF_PATAH]: HATAF_KAMATZ, [PATAH]
 export function hufalWithO(form: string): string | undefined {
   const [prefix, guttural, ...rest] = parseLetters(form);
   const echo = guttural && ECHO_OF_O[guttural.vowel];
-  if (prefix?.vowel !== KUBUTZ || !guttural || echo === undefined || !isGuttural(guttural.char)) return undefined;
+  if (prefix?.vowel !== KUBUTZ || !guttural || echo === undefined || !isGuttural(guttural)) return undefined;
   return writeLetters([{ ...prefix, vowel: KAMATZ_KATAN }, { ...guttural, vowel: echo }, ...rest]);
 }

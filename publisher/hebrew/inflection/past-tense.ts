@@ -10,6 +10,7 @@ import {
   SEGOL,
   SHVA,
   TSERE,
+  isGuttural,
 } from "../letters";
 import type { Spellings } from "./cells";
 import { hasOpenPrefix, type Verb } from "./principal-parts";
@@ -22,12 +23,11 @@ import {
   endsInGuttural,
   endsInSilentHe,
   hasVowelLetter,
-  isGuttural,
   lastVowel,
   letter,
   reduceFirstVowel,
-  type Stem,
   withLastVowel,
+  type Stem,
 } from "./stem";
 import { AH, attachConsonant, beforeVowel, doubleLast, kindOf, OO, reduceLastVowel } from "./verb-endings";
 

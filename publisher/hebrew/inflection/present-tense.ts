@@ -1,4 +1,4 @@
-import { HIRIK, KAMATZ, PATAH, SEGOL, TSERE } from "../letters";
+import { HIRIK, KAMATZ, PATAH, SEGOL, TSERE, refusesDagesh } from "../letters";
 import type { Spellings } from "./cells";
 import { hasOpenPrefix, type Verb } from "./principal-parts";
 import {
@@ -9,9 +9,8 @@ import {
   endsInGuttural,
   lastVowel,
   reduceFirstVowel,
-  refusesDagesh,
-  type Stem,
   withLastVowel,
+  type Stem,
 } from "./stem";
 import { AH, beforeVowel, doubleLast, IM, kindOf, OT, reduceLastVowel, type StemKind } from "./verb-endings";
 

@@ -1,6 +1,6 @@
 import type { Binyan } from "@/domain/wire/content";
 import type { DictionaryEntry } from "../../dictionary/entry";
-import { HATAF_PATAH, HATAF_SEGOL, HIRIK, HOLAM, KAMATZ, PATAH, SEGOL, SHVA, TSERE } from "../letters";
+import { HATAF_PATAH, HATAF_SEGOL, HIRIK, HOLAM, KAMATZ, PATAH, SEGOL, SHVA, TSERE, refusesDagesh } from "../letters";
 import { NONE } from "./cells";
 import { inheritKamatzKatan, markKamatzKatan } from "./kamatz-katan";
 import {
@@ -13,9 +13,8 @@ import {
   lastVowel,
   letter,
   readStem,
-  refusesDagesh,
-  type Stem,
   withLastVowel,
+  type Stem,
 } from "./stem";
 
 /** The "he" forms and the infinitive, from which every other form follows. */

@@ -1,20 +1,19 @@
 import {
-  finalForm,
-  HATAF_KAMATZ,
+  FULL_VOWEL_OF_HATAF,
   HATAF_PATAH,
-  HATAF_SEGOL,
   HIRIK,
   HOLAM,
   KAMATZ,
-  KAMATZ_KATAN,
-  type Letter,
-  medialForm,
-  parseLetters,
   PATAH,
-  SEGOL,
   SHVA,
   TSERE,
+  finalForm,
+  isGuttural,
+  isOneOf,
+  medialForm,
+  parseLetters,
   writeLetters,
+  type Letter,
 } from "../letters";
 
 /** A word ready for an ending: no final letter form, furtive patah or shva in a final kaf. */
@@ -32,16 +31,8 @@ export const letter = (char: string, vowel = "", dagesh = false): Letter => ({
 });
 
 const NO_LETTER = letter("");
-const FULL_VOWEL_OF: Record<string, string> = {
-  [HATAF_PATAH]: PATAH,
-  [HATAF_SEGOL]: SEGOL,
-  [HATAF_KAMATZ]: KAMATZ_KATAN,
-};
 
-const oneOf = (chars: string) => (candidate: Letter) => candidate.char !== "" && chars.includes(candidate.char);
-export const isGuttural = oneOf("אהחע");
-export const refusesDagesh = oneOf("אהחער");
-export const takesSoftSound = oneOf("בגדכפת");
+export const takesSoftSound = isOneOf("בגדכפת");
 
 /** A negative index counts from the end. */
 export const at = (stem: Stem, index: number): Letter => stem.at(index) ?? NO_LETTER;
@@ -80,7 +71,7 @@ export const shvaFor = (bearer: Letter): string => (isGuttural(bearer) ? HATAF_P
 
 /** No hataf stands before a shva: it becomes its full vowel, as in יַעַמְדוּ. */
 export function withoutHatafAt(stem: Stem, index: number): Stem {
-  const vowel = FULL_VOWEL_OF[at(stem, index).vowel];
+  const vowel = FULL_VOWEL_OF_HATAF[at(stem, index).vowel];
   return vowel === undefined ? stem : change(stem, index, { vowel });
 }
 

@@ -1,8 +1,17 @@
-import { HIRIK, HOLAM, isHataf, KAMATZ, type Letter, parseLetters, PATAH, SEGOL, SHVA, TSERE } from "../letters";
-import { at, endsInGuttural, isGuttural, readStem } from "./stem";
-
-const isShuruk = ({ char, vowel, dagesh }: Letter, before: Letter | undefined): boolean =>
-  char === "ו" && vowel === "" && dagesh && (before === undefined || before.vowel === "");
+import {
+  HIRIK,
+  HOLAM,
+  KAMATZ,
+  PATAH,
+  SEGOL,
+  SHVA,
+  TSERE,
+  isGuttural,
+  isHataf,
+  isShuruk,
+  parseLetters,
+} from "../letters";
+import { at, endsInGuttural, readStem } from "./stem";
 
 /** For each vowel that is always sounded, whether it is a full one. */
 function soundedVowels(word: string): boolean[] {
@@ -10,7 +19,7 @@ function soundedVowels(word: string): boolean[] {
   const vowels: boolean[] = [];
   letters.forEach((current, index) => {
     const isFurtive = index === letters.length - 1 && current.vowel === PATAH && endsInGuttural(letters);
-    if (isShuruk(current, letters[index - 1])) vowels.push(true);
+    if (isShuruk(current) && (letters[index - 1]?.vowel ?? "") === "") vowels.push(true);
     else if (current.vowel !== "" && current.vowel !== SHVA) vowels.push(!isHataf(current.vowel) && !isFurtive);
   });
   return vowels;

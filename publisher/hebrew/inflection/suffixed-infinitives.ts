@@ -1,16 +1,15 @@
 import type { InflectedForm } from "../inflected-form";
 import {
+  FULL_VOWEL_OF_HATAF,
   HATAF_KAMATZ,
-  HATAF_PATAH,
-  HATAF_SEGOL,
   HIRIK,
   HOLAM,
   KAMATZ,
   KAMATZ_KATAN,
-  PATAH,
   SEGOL,
   SHVA,
   TSERE,
+  isGuttural,
 } from "../letters";
 import type { Verb } from "./principal-parts";
 import {
@@ -18,13 +17,12 @@ import {
   change,
   close,
   hasVowelLetter,
-  isGuttural,
   lastVowel,
   letter,
   reduceFirstVowel,
-  type Stem,
   takesSoftSound,
   withLastVowel,
+  type Stem,
 } from "./stem";
 import { endsInHelpingVowel } from "./stress";
 import { singularSeries, suffixedForms } from "./suffixes";
@@ -38,7 +36,8 @@ function withoutLamed(infinitive: Stem): Stem {
 }
 
 function withLamed(stem: Stem): Stem {
-  const vowel = { [SHVA]: HIRIK, [HATAF_PATAH]: PATAH, [HATAF_SEGOL]: SEGOL }[at(stem, 0).vowel] ?? SHVA;
+  const next = at(stem, 0).vowel;
+  const vowel = next === SHVA ? HIRIK : (FULL_VOWEL_OF_HATAF[next] ?? SHVA);
   return [letter("ל", vowel), ...change(stem, 0, { dagesh: false })];
 }
 

@@ -1,19 +1,17 @@
-import { HIRIK, KAMATZ, parseLetters, PATAH, SHVA, TSERE, writeLetters } from "../letters";
+import { HIRIK, KAMATZ, PATAH, SHVA, TSERE, isGuttural, parseLetters, refusesDagesh, writeLetters } from "../letters";
 import type { Verb } from "./principal-parts";
 import {
   at,
   attach,
   change,
-  type Ending,
   endsInSilentHe,
   hasVowelLetter,
-  isGuttural,
   lastVowel,
-  refusesDagesh,
   shvaFor,
-  type Stem,
   withLastVowel,
   withoutHatafAt,
+  type Ending,
+  type Stem,
 } from "./stem";
 
 export const AH: Ending = [KAMATZ, "ה"];

@@ -1,5 +1,5 @@
 import type { Grammar } from "@/domain/wire/content";
-import { isFinite, isParticiple } from "./likelihood";
+import { isFiniteVerb, isParticiple } from "./likelihood";
 import type { Reading } from "./readings";
 
 // What one word makes of the next, as costs: below zero is likelier than chance, and above it less likely.
@@ -159,6 +159,7 @@ export function contextCost(word: Neighbour, next: Neighbour): number {
     const takesLamed = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.preposition === "ל";
     return opensClause || takesLamed ? 1 : wantsNounPhrase(next);
   }
-  if (typeof next === "string") return next === "edge" && isFinite(grammar) && grammar.tense !== "imperative" ? 0.7 : 0;
+  if (typeof next === "string")
+    return next === "edge" && isFiniteVerb(grammar) && grammar.tense !== "imperative" ? 0.7 : 0;
   return afterWord(word, next);
 }

@@ -13,12 +13,13 @@ import {
   SEGOL,
   SHVA,
   TSERE,
+  isGuttural,
   isHataf,
   medialForm,
   type Letter,
 } from "../letters";
 import { pointedLetters } from "../spelling/rules";
-import { isBare, isFullVowel, isGuttural, parseUnits, vowelOfVav, type Unit } from "../words/units";
+import { isBare, isFullVowel, parseUnits, vowelOfVav, type Unit } from "../words/units";
 import type { Shape } from "./shape";
 
 /**
@@ -55,7 +56,7 @@ function vowelCost(typed: string, unit: Unit, isO: boolean, shape: Shape): numbe
   if (swapsHataf) return typed === SHVA && unit === shape.units[0] ? SLIP : 1.5;
   if (isO || !SAME_SOUND.some((group) => group.includes(typed) && group.includes(unit.vowel))) return WRONG_SOUND;
   if (isFreelyPointed(shape)) return 2;
-  return isGuttural(unit.char) && (isHataf(typed) || isHataf(unit.vowel)) ? 3 : SLIP;
+  return isGuttural(unit) && (isHataf(typed) || isHataf(unit.vowel)) ? 3 : SLIP;
 }
 
 function missingVowelCost(unit: Unit, isLast: boolean, { fullyPointed }: Typed): number {

@@ -9,7 +9,7 @@ const BY_FREQUENCY = [7, 8.4, 9.6, 10.8, 12];
 const CLOSED_CLASSES: WordClass[] = ["preposition", "pronoun", "conjunction", "particle"];
 
 export const isParticiple = (grammar: Grammar): boolean => grammar.tense === "present" || isPassiveParticiple(grammar);
-export const isFinite = ({ tense }: Grammar): boolean =>
+export const isFiniteVerb = ({ tense }: Grammar): boolean =>
   tense === "past" || tense === "future" || tense === "imperative";
 
 export function entryCost({ frequency, pos }: DictionaryEntry): number {
@@ -40,7 +40,7 @@ export function formCost({ pos, binyan }: DictionaryEntry, { grammar, secondary 
   let cost = secondary ? 2 : 0;
   if (isPassiveParticiple(grammar)) return 5;
   if (grammar.tense !== undefined) {
-    const objectCost = suffix ? suffixCost(suffix) + (isFinite(grammar) ? 6 : 4) : 0;
+    const objectCost = suffix ? suffixCost(suffix) + (isFiniteVerb(grammar) ? 6 : 4) : 0;
     // Speech says תִּתְקַשֵּׁר, so הִתְקַשֵּׁר is hardly ever a command.
     if (binyan === "hitpael" && grammar.tense === "imperative" && number === "sg") cost += 3;
     return cost + verbCost(grammar) + objectCost + (construct ? 3.5 : 0);

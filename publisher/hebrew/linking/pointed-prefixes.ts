@@ -1,7 +1,7 @@
 import {
+  FULL_VOWEL_OF_HATAF,
   HATAF_KAMATZ,
   HATAF_PATAH,
-  HATAF_SEGOL,
   HIRIK,
   KAMATZ,
   KAMATZ_KATAN,
@@ -11,10 +11,12 @@ import {
   SHVA,
   SIN_DOT,
   TSERE,
+  isGuttural,
   isHataf,
+  isShuruk,
+  refusesDagesh,
   type Letter,
 } from "../letters";
-import { isGuttural, isShuruk, takesNoDagesh } from "../words/units";
 import { SLIP } from "./fit";
 import { swallowsArticle, type Prefixes } from "./prefixes";
 
@@ -44,8 +46,6 @@ function rolesOf(prefixes: Prefixes): Role[] {
   return roles;
 }
 
-const ECHO: Record<string, string> = { [HATAF_PATAH]: PATAH, [HATAF_SEGOL]: SEGOL, [HATAF_KAMATZ]: KAMATZ_KATAN };
-
 interface Following {
   char: string;
   vowel: string;
@@ -60,7 +60,7 @@ function articleVowel({ char, vowel, stressed }: Following): string {
 
 /** The vowel that grammar asks for, then the others that people write. */
 function vowelsFor(role: Role, next: Following): [string, ...string[]] {
-  const echo = ECHO[next.vowel];
+  const echo = FULL_VOWEL_OF_HATAF[next.vowel];
   const beforeShva = next.vowel === SHVA;
   switch (role) {
     case "and": {
@@ -78,11 +78,11 @@ function vowelsFor(role: Role, next: Following): [string, ...string[]] {
     case "that":
       return [SEGOL];
     case "from":
-      return takesNoDagesh(next.char) ? [TSERE, HIRIK] : [HIRIK];
+      return refusesDagesh(next) ? [TSERE, HIRIK] : [HIRIK];
     case "question":
-      return isGuttural(next.char) && next.vowel === KAMATZ
+      return isGuttural(next) && next.vowel === KAMATZ
         ? [SEGOL]
-        : [isGuttural(next.char) || beforeShva ? PATAH : HATAF_PATAH];
+        : [isGuttural(next) || beforeShva ? PATAH : HATAF_PATAH];
     case "article":
     case "inThe":
       return [articleVowel(next), PATAH, KAMATZ];
@@ -129,7 +129,7 @@ export const doublesNext = ({ role }: PrefixLetter): boolean =>
 
 export function toLetter(prefix: PrefixLetter, before: PrefixLetter | undefined): Letter {
   const { char, vowel } = prefix;
-  const isHard = before ? doublesNext(before) && !takesNoDagesh(char) : "בכ".includes(char);
+  const isHard = before ? doublesNext(before) && !refusesDagesh(prefix) : "בכ".includes(char);
   return {
     char,
     vowel: vowel === SHURUK ? "" : vowel === KAMATZ_KATAN ? KAMATZ : vowel,

@@ -7,7 +7,7 @@ import { soundsByRule } from "../sounds/rules";
 import type { Pronunciation } from "../sounds/sound";
 import { spellFormUnits } from "../spelling/form-spelling";
 import { parseUnits, type Unit } from "../words/units";
-import { isFinite } from "./likelihood";
+import { isFiniteVerb } from "./likelihood";
 
 /** A form of an entry, unit by unit: how it is pointed, said and spelled in full. */
 export interface Shape extends Pronunciation {
@@ -50,6 +50,6 @@ export function pausalShapes(shape: Shape): Shape[] {
   const stressed = units[stress]?.vowel;
   if (stressed === PATAH || stressed === SEGOL) return [withStressedVowel(shape, stress, KAMATZ)];
   const reduced = units[stress - 1]?.vowel ?? "";
-  if (!isFinite(form.grammar) || stress < 2 || (reduced !== SHVA && !isHataf(reduced))) return [];
+  if (!isFiniteVerb(form.grammar) || stress < 2 || (reduced !== SHVA && !isHataf(reduced))) return [];
   return [KAMATZ, TSERE, HOLAM].map((vowel) => withStressedVowel(shape, stress - 1, vowel));
 }

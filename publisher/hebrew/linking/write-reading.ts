@@ -1,13 +1,24 @@
 import { stripNikud } from "@/domain/nikud";
 import type { WordPart } from "@/domain/wire/content";
 import type { Candidate } from "../analysis";
-import { HIRIK, HOLAM, KUBUTZ, SHVA, TSERE, isHataf, medialForm, writeLetters, type Letter } from "../letters";
+import {
+  HIRIK,
+  HOLAM,
+  KUBUTZ,
+  SHVA,
+  TSERE,
+  isHataf,
+  medialForm,
+  refusesDagesh,
+  writeLetters,
+  type Letter,
+} from "../letters";
 import { isLemma } from "../sounds/pronounce";
 import { consonantOf, vowelSound } from "../sounds/rules";
 import { joinSounds, writeSounds, type Sound } from "../sounds/sound";
 import { pointedLetters } from "../spelling/rules";
 import { withHebrewPunctuation } from "../words/tokenize";
-import { takesNoDagesh, toUnits, writeUnits, type Unit } from "../words/units";
+import { toUnits, writeUnits, type Unit } from "../words/units";
 import { SHURUK, doublesNext, toLetter, type PrefixLetter } from "./pointed-prefixes";
 import type { Reading, TypedWord } from "./readings";
 import type { Shape } from "./shape";
@@ -58,7 +69,7 @@ function afterPrefix(shape: Shape, last: PrefixLetter, typed: Letter | undefined
   if (isSwallowed) return { unit: { ...first, vowel: "" }, sound: { consonant: "", vowel: "" } };
   if (doublesNext(last)) {
     const isForeignSoft = "בכפ".includes(first.char) && !first.dagesh;
-    const dagesh = !takesNoDagesh(first.char) && !isYodWithShva && !isForeignSoft;
+    const dagesh = !refusesDagesh(first) && !isYodWithShva && !isForeignSoft;
     return { unit: { ...first, dagesh }, sound: firstSound };
   }
   const isLoan = shape.entry.fixedStress || shape.entry.pos === "name";

@@ -1,7 +1,7 @@
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { KAMATZ, KAMATZ_KATAN, SHVA, medialForm } from "../letters";
-import { isShuruk, parseUnits, type Unit } from "../words/units";
+import { KAMATZ, KAMATZ_KATAN, SHVA, isShuruk, medialForm } from "../letters";
+import { parseUnits, type Unit } from "../words/units";
 import { alignSounds } from "./entry-sounds";
 import { markKamatzKatan } from "./kamatz-katan";
 import { soundsByRule, stressIndex } from "./rules";

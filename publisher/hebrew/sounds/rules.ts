@@ -12,9 +12,10 @@ import {
   SHVA,
   SIN_DOT,
   TSERE,
+  isShuruk,
   medialForm,
 } from "../letters";
-import { isFullVowel, isShuruk, type Unit } from "../words/units";
+import { isFullVowel, type Unit } from "../words/units";
 import type { Sound } from "./sound";
 
 const pairs = (list: string) => new Map(list.split(" ").map((pair) => [pair.charAt(0), pair.slice(1)]));
@@ -45,7 +46,7 @@ export function consonantOf(unit: Unit): string {
   return marked ?? CONSONANTS.get(char) ?? "";
 }
 
-export function isFurtive(units: readonly Unit[], at: number): boolean {
+function isFurtive(units: readonly Unit[], at: number): boolean {
   const unit = units[at];
   if (unit?.vowel !== PATAH || at === 0 || at !== units.length - 1) return false;
   return "חעה".includes(unit.char) && unit.mater === "";

@@ -1,10 +1,10 @@
 import { cleanHebrew, stripNikud } from "@/domain/nikud";
 import type { DictionaryEntry } from "../../dictionary/entry";
 import type { InflectedForm } from "../inflected-form";
-import { GERESH, GERSHAYIM, HIRIK, KUBUTZ, PATAH, SHVA, TSERE, parseLetters } from "../letters";
+import { GERESH, GERSHAYIM, HIRIK, KUBUTZ, PATAH, SHVA, TSERE, isShuruk, parseLetters } from "../letters";
 import { isLemma, pronounceByRule, pronounceForm } from "../sounds/pronounce";
 import { WORD_BREAK, tokenize, withHebrewPunctuation } from "../words/tokenize";
-import { hasNikud, isShuruk, parseUnits, toUnits, type Unit } from "../words/units";
+import { hasNikud, parseUnits, toUnits, type Unit } from "../words/units";
 import { spellFormUnits } from "./form-spelling";
 import { pointedLetters, spellByRule } from "./rules";
 

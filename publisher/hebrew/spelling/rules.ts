@@ -11,9 +11,10 @@ import {
   SHVA,
   TSERE,
   isHataf,
+  refusesDagesh,
 } from "../letters";
 import type { Sound } from "../sounds/sound";
-import { isBare, takesNoDagesh, type Unit } from "../words/units";
+import { isBare, type Unit } from "../words/units";
 
 /** A unit as pointed spelling writes it. */
 export const pointedLetters = (unit: Unit): string => unit.char + (unit.geresh ? GERESH : "") + unit.mater;
@@ -46,9 +47,9 @@ function takesYodForHirik(units: readonly Unit[], at: number): boolean {
 }
 
 /** A tsere that stands in for a hirik before a letter that can't be doubled: בֵּרֵךְ, תֵּאוּר, יֵרָשֵׁם. */
-export function isTsereForHirik(units: readonly Unit[], at: number): boolean {
+function isTsereForHirik(units: readonly Unit[], at: number): boolean {
   const [unit, next, third] = [units[at], units[at + 1], units[at + 2]];
-  if (unit?.vowel !== TSERE || !next || !third || !takesNoDagesh(next.char) || unit.char === "מ") return false;
+  if (unit?.vowel !== TSERE || !next || !third || !refusesDagesh(next) || unit.char === "מ") return false;
   if (at > 1 || (at === 1 && unit.char !== "ה")) return false;
   if (next.vowel === KAMATZ) return [TSERE, SEGOL, SHVA, HOLAM, PATAH].includes(third.vowel) || isHataf(third.vowel);
   if (next.vowel === KUBUTZ) return true;

@@ -11,6 +11,7 @@ import {
   TSERE,
   isHataf,
   isHebrewLetter,
+  isShuruk,
   parseLetters,
   writeLetters,
   type Letter,
@@ -23,9 +24,6 @@ export interface Unit extends Letter {
 }
 
 export const isFullVowel = (vowel: string): boolean => vowel !== "" && vowel !== SHVA && !isHataf(vowel);
-export const isGuttural = (char: string): boolean => "אהחע".includes(char);
-export const takesNoDagesh = (char: string): boolean => "אהחער".includes(char);
-export const isShuruk = ({ char, vowel, dagesh }: Letter): boolean => char === "ו" && dagesh && vowel === "";
 export const isBare = ({ vowel, dagesh }: Letter): boolean => vowel === "" && !dagesh;
 export const hasNikud = (letters: readonly Letter[]): boolean =>
   letters.some((letter) => letter.vowel !== "" || isShuruk(letter));
