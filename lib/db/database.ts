@@ -33,6 +33,11 @@ export class Database {
     return this.enqueue(() => this.driver.all<Row>(statement, params));
   }
 
+  /** No other job runs meanwhile, so for work that writes with one statement, this is as good as a transaction. */
+  exclusively<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => work(this.driver));
+  }
+
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
       await this.driver.run("BEGIN IMMEDIATE");

@@ -23,7 +23,9 @@ function without(module, replacements) {
     jest.doMock(module, () => ({ ...jest.requireActual(module), ...replacements(jest.requireActual(module)) }));
 }
 
-afterEach(() => ["uuid", "@/domain/row-version"].forEach((module) => jest.dontMock(module)));
+afterEach(() =>
+  ["uuid", "@/domain/row-version", "@/lib/db/learner/store-changes"].forEach((module) => jest.dontMock(module)),
+);
 
 test("three phones with wrong clocks, a bad network and crashes converge and lose nothing", async () => {
   const { reviews, crashes } = await runSeeds(100);
@@ -55,7 +57,17 @@ describe("the simulation fails without the rule that", () => {
       /came back|diverged/,
     ],
     [
-      "a change and its op, or a reply and its cursor, are one transaction",
+      "a change and its op are one transaction",
+      without("@/lib/db/learner/store-changes", ({ storeChanges }) => ({
+        async storeChanges(sql, { queued, ...changes }) {
+          await storeChanges(sql, changes);
+          await storeChanges(sql, { queued });
+        },
+      })),
+      /lost|came back|diverged/,
+    ],
+    [
+      "a reply's changes, their cards and its cursor are one transaction",
       async () => {
         const { Database } = await import("@/lib/db/database");
         Database.prototype.transaction = function (work) {

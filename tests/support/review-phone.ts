@@ -25,7 +25,9 @@ export async function openReviewPhone(api = new MemoryApi()) {
   const disk = { full: false };
   const driver = testDriver();
   const run = (text, params) =>
-    disk.full && text === "COMMIT" ? Promise.reject(new Error("database or disk is full")) : driver.run(text, params);
+    disk.full && /^(INSERT|COMMIT)/.test(text)
+      ? Promise.reject(new Error("database or disk is full"))
+      : driver.run(text, params);
 
   const db = await openTestLearnerDb({
     userId: tokens.userId,

@@ -4,6 +4,7 @@ import type { RowEdit, SyncOp } from "@/domain/wire/sync";
 import type { Reader } from "../database";
 import type { LearnerDb } from "./learner-db";
 import { rebuildCards, type RebuiltCard } from "./rebuild-cards";
+import { storeChanges } from "./store-changes";
 import { addressOf, mergeOps, readVersions } from "./synced-rows";
 
 /**
@@ -15,7 +16,7 @@ export async function edit(
   plan: (sql: Reader) => RowEdit[] | Promise<RowEdit[]>,
 ): Promise<Map<string, Card>> {
   let edits: RowEdit[] = [];
-  const cards = await db.database.transaction(async (sql) => {
+  const cards = await db.database.exclusively(async (sql) => {
     edits = await plan(sql);
     if (edits.length === 0) return [];
     const versions = await readVersions(sql, edits);
@@ -23,24 +24,22 @@ export async function edit(
     const ops = edits
       .filter((change) => change.table !== "ReviewLog" || change.op === "delete" || !versions.has(addressOf(change)))
       .map((change) => opOf(db, change, versions.get(addressOf(change))?.createdAt));
-    const rebuilt = await rebuildCards(sql, await mergeOps(sql, ops, versions));
+    const { rows, wordIds } = mergeOps(ops, versions);
+    const rebuilt = await rebuildCards(sql, wordIds, rows);
 
     // Each is newer than its stored row, so there is no version to compare with.
     const cardOps = rebuilt.map((each) => opOf(db, cardEdit(each), each.updatedAt));
-    if (cardOps.length > 0) await mergeOps(sql, cardOps, new Map());
-    await sql.run("INSERT INTO sync_ops (id, json) SELECT value ->> 'id', value FROM json_each(?)", [
-      JSON.stringify([...ops, ...cardOps]),
-    ]);
+    await storeChanges(sql, { rows: [...rows, ...cardOps], cards: rebuilt, queued: [...ops, ...cardOps] });
     return rebuilt;
   });
   db.onEdit(edits.map(({ table }) => table));
-  return new Map(cards.flatMap(({ wordId, card }) => (card === undefined ? [] : [[wordId, card]])));
+  return new Map(cards.flatMap(({ wordId, saved }) => (saved === undefined ? [] : [[wordId, saved.card]])));
 }
 
-function cardEdit({ wordId: rowId, card }: RebuiltCard): RowEdit {
-  return card === undefined
+function cardEdit({ wordId: rowId, saved }: RebuiltCard): RowEdit {
+  return saved === undefined
     ? { table: "Card", rowId, op: "delete" }
-    : { table: "Card", rowId, op: "upsert", row: card };
+    : { table: "Card", rowId, op: "upsert", row: saved.card };
 }
 
 function opOf(db: LearnerDb, change: RowEdit, lastUpdatedAt: string | undefined): SyncOp {

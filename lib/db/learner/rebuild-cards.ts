@@ -1,21 +1,25 @@
 import { replayCard, type Review } from "@/domain/replay";
-import type { Card, SavedWord } from "@/domain/wire/learner";
-import { allParsed, type Sql } from "../database";
+import type { SavedWord } from "@/domain/wire/learner";
+import type { SyncOp } from "@/domain/wire/sync";
+import { allParsed, type Reader, type Sql } from "../database";
+import { storeChanges, type CardChange } from "./store-changes";
 
 /** Bounds the logs held in memory, and lets the screen draw in between. */
 const WORDS_PER_REPLAY = 200;
 
-export interface RebuiltCard {
-  wordId: string;
-  /** Undefined when the word is not saved. */
-  card: Card | undefined;
+export interface RebuiltCard extends CardChange {
   /** Of the Card row that syncs. It is read here to spare each grade another query. */
   updatedAt: string | undefined;
 }
 
-/** Replays the logs of these words. A word that is not saved loses its card. */
-export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promise<RebuiltCard[]> {
-  if (wordIds.length === 0) return [];
+interface StoredWord {
+  id: string;
+  word: Pick<SavedWord, "lexemeId" | "createdAt"> | undefined;
+  reviews: Review[];
+  updatedAt: string | undefined;
+}
+
+async function readWords(sql: Reader, wordIds: readonly string[]): Promise<StoredWord[]> {
   const words = await sql.all<
     Pick<SavedWord, "id" | "createdAt"> & { lexemeId: string | null; reviews: string; updatedAt: string | null }
   >(
@@ -26,22 +30,37 @@ export async function rebuildCards(sql: Sql, wordIds: readonly string[]): Promis
      FROM json_each(?) LEFT JOIN synced_rows word ON word.table_name = 'SavedWord' AND word.row_id = value`,
     [JSON.stringify(wordIds)],
   );
-  const saved = words.filter((word) => word.lexemeId !== null);
-  const cards = new Map(saved.map((word) => [word.id, replayCard(word, JSON.parse(word.reviews) as Review[])]));
+  return words.map(({ id, lexemeId, createdAt, reviews, updatedAt }) => ({
+    id,
+    word: lexemeId === null ? undefined : { lexemeId, createdAt },
+    reviews: JSON.parse(reviews) as Review[],
+    updatedAt: updatedAt ?? undefined,
+  }));
+}
 
-  await sql.run(
-    `REPLACE INTO cards
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> '$[3].state', value ->> '$[3].dueAt', value -> 3
-     FROM json_each(?)`,
-    [JSON.stringify(saved.map((word) => [word.id, word.lexemeId, word.createdAt, cards.get(word.id)]))],
-  );
-  const unsaved = wordIds.filter((id) => !cards.has(id));
-  if (unsaved.length > 0) {
-    await sql.run("DELETE FROM cards WHERE saved_word_id IN (SELECT value FROM json_each(?))", [
-      JSON.stringify(unsaved),
-    ]);
+function afterOps(stored: StoredWord, ops: readonly SyncOp[]): StoredWord {
+  let { word } = stored;
+  const reviews = new Map(stored.reviews.map((review) => [review.id, review]));
+  for (const op of ops) {
+    if (op.table === "SavedWord" && op.rowId === stored.id) word = op.op === "upsert" ? op.row : undefined;
+    if (op.table !== "ReviewLog") continue;
+    if (op.op === "delete") reviews.delete(op.rowId);
+    else if (op.row.savedWordId === stored.id) reviews.set(op.rowId, op.row);
   }
-  return words.map(({ id, updatedAt }) => ({ wordId: id, card: cards.get(id), updatedAt: updatedAt ?? undefined }));
+  return { ...stored, word, reviews: [...reviews.values()] };
+}
+
+/** Replays the logs of these words, as they will stand once the `unstored` ops are stored. */
+export async function rebuildCards(
+  sql: Reader,
+  wordIds: readonly string[],
+  unstored: readonly SyncOp[] = [],
+): Promise<RebuiltCard[]> {
+  if (wordIds.length === 0) return [];
+  return (await readWords(sql, wordIds)).map((stored) => {
+    const { id, word, reviews, updatedAt } = afterOps(stored, unstored);
+    return { wordId: id, saved: word && { ...word, card: replayCard({ ...word, id }, reviews) }, updatedAt };
+  });
 }
 
 /**
@@ -56,7 +75,7 @@ export async function rebuildDownloadedCards(sql: Sql, wordIds: readonly string[
     `SELECT json_group_array(saved_word_id) AS json FROM cards_to_build WHERE ${ready}`,
   );
   for (let start = 0; start < ids.length; start += WORDS_PER_REPLAY) {
-    await rebuildCards(sql, ids.slice(start, start + WORDS_PER_REPLAY));
+    await storeChanges(sql, { cards: await rebuildCards(sql, ids.slice(start, start + WORDS_PER_REPLAY)) });
   }
   if (ids.length > 0)
     await sql.run("DELETE FROM cards_to_build WHERE saved_word_id IN (SELECT value FROM json_each(?))", [

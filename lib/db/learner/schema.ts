@@ -1,4 +1,5 @@
 import { OFFLINE_NEEDS_SCHEMA } from "./offline-needs-schema";
+import { STORE_CHANGES_SCHEMA } from "./store-changes";
 
 export const learnerFile = (userId: string): string => `learner-${userId}.db`;
 
@@ -52,4 +53,5 @@ export const LEARNER_MIGRATIONS = [
   END
   `,
   OFFLINE_NEEDS_SCHEMA,
+  STORE_CHANGES_SCHEMA,
 ];

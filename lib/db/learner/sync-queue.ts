@@ -3,6 +3,7 @@ import type { Sql } from "../database";
 import { readMeta, writeMeta } from "../meta";
 import type { LearnerDb } from "./learner-db";
 import { rebuildDownloadedCards } from "./rebuild-cards";
+import { storeChanges } from "./store-changes";
 import { mergeOps, readVersions } from "./synced-rows";
 
 /** Small enough to go up a poor connection within the time-out. */
@@ -42,7 +43,8 @@ export function applySyncReply(db: LearnerDb, reply: SyncReply): Promise<boolean
     // This phone's own ops come back as changes, and it has those already.
     const own = new Set(reply.accepted);
     const news = reply.changes.filter(({ id }) => !own.has(id));
-    const wordIds = news.length === 0 ? [] : await mergeOps(sql, news, await readVersions(sql, news));
+    const { rows, wordIds } = mergeOps(news, await readVersions(sql, news));
+    if (rows.length > 0) await storeChanges(sql, { rows });
     await rebuildDownloadedCards(sql, wordIds, reply.hasMore);
     await writeMeta(sql, "syncCursor", reply.cursor);
     await writeMeta(sql, "lastSyncAt", db.now().toISOString());

@@ -1,7 +1,6 @@
-import { localDay } from "@/domain/calendar";
 import { supersedes, type RowVersion } from "@/domain/row-version";
 import type { RowEdit, SyncOp, SyncTable } from "@/domain/wire/sync";
-import { allParsed, type Reader, type Sql } from "../database";
+import { allParsed, type Reader } from "../database";
 
 type RowOf<Table extends SyncTable> = Extract<RowEdit, { table: Table; op: "upsert" }>["row"];
 type RowAddress = Pick<RowEdit, "table" | "rowId">;
@@ -32,32 +31,22 @@ export async function readVersions(sql: Reader, rows: readonly RowAddress[]): Pr
   return new Map(versions.map((version) => [addressOf(version), version]));
 }
 
-/** Stores each op that supersedes its row, and returns the ids of the words whose cards that changes. */
-export async function mergeOps(sql: Sql, ops: readonly SyncOp[], versions: StoredVersions): Promise<string[]> {
+export const reviewedWordOf = (op: SyncOp): string | null =>
+  op.op === "upsert" && op.table === "ReviewLog" ? op.row.savedWordId : null;
+
+/** The ops that supersede their rows, and the ids of the words whose cards they change. It updates `versions`. */
+export function mergeOps(ops: readonly SyncOp[], versions: StoredVersions): { rows: SyncOp[]; wordIds: string[] } {
   const touchedWords = new Set<string>();
   const rows = [];
   for (const op of ops) {
     const stored = versions.get(addressOf(op));
     if (!supersedes(op.table, op, stored)) continue;
-    const reviewedWordId = op.op === "upsert" && op.table === "ReviewLog" ? op.row.savedWordId : null;
+    const reviewedWordId = reviewedWordOf(op);
     versions.set(addressOf(op), { ...op, reviewedWordId });
-    rows.push([op.table, op.rowId, op.id, op.createdAt, storedRow(op), reviewedWordId]);
+    rows.push(op);
     for (const wordId of [op.table === "SavedWord" ? op.rowId : null, reviewedWordId, stored?.reviewedWordId]) {
       if (typeof wordId === "string") touchedWords.add(wordId);
     }
   }
-  await sql.run(
-    `INSERT INTO synced_rows
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?) WHERE true
-     ON CONFLICT (table_name, row_id) DO UPDATE SET op_id = excluded.op_id, updated_at = excluded.updated_at,
-       json = excluded.json, reviewed_word_id = excluded.reviewed_word_id`,
-    [JSON.stringify(rows)],
-  );
-  return [...touchedWords];
-}
-
-function storedRow(op: SyncOp): object | null {
-  if (op.op === "delete") return null;
-  if (op.table !== "ReviewLog") return op.row;
-  return { ...op.row, localDay: op.row.localDay ?? localDay(new Date(op.row.reviewedAt)) };
+  return { rows, wordIds: [...touchedWords] };
 }
