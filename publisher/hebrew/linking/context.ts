@@ -43,6 +43,12 @@ const isPrefixedAdverb = (reading: Reading) => posOf(reading) === "adverb" && /^
 const opensPhrase = ({ prefixes }: Reading) =>
   prefixes.and || prefixes.clause !== undefined || prefixes.preposition !== undefined;
 
+/** The entry of a preposition such as חוּץ says which prefix follows it: "except (with מ־)". */
+const asksForPrefixOf = (word: Reading, { prefixes: { preposition } }: Reading) =>
+  posOf(word) === "preposition" &&
+  preposition !== undefined &&
+  word.shape.entry.definitions.some((sense) => sense.includes(`with ${preposition}־`));
+
 function agree(left: Grammar, right: Grammar): boolean {
   const differ = (a: string | undefined, b: string | undefined) =>
     a !== undefined && b !== undefined && a !== "-" && b !== "-" && a !== b;
@@ -155,6 +161,7 @@ export function contextCost(word: Neighbour, next: Neighbour): number {
   if (isSame(word)) return wantsNounPhrase(next);
   if (posOf(word) === "particle" && plainOf(word) === "שום") return wantsNounPhrase(next);
   if (governs && !grammar.suffix) {
+    if (typeof next !== "string" && asksForPrefixOf(word, next)) return 0;
     const opensClause = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.clause === "ש";
     const takesLamed = posOf(word) === "preposition" && typeof next !== "string" && next.prefixes.preposition === "ל";
     return opensClause || takesLamed ? 1 : wantsNounPhrase(next);

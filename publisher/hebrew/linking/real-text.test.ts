@@ -161,3 +161,10 @@ describe("a word with a second reading is not sure", () => {
     expect(analyze("קַרִיקַטוּרָה")[0]).toMatchObject({ translit: "karikatúra", sure: true });
   });
 });
+
+test("חוּץ before מ־ is proposed as except, and is not sure where it could be the noun", () => {
+  const outside = (text) => analyze(text).find(({ surface }) => surface === "חוּץ".normalize());
+  expect(outside("כֻּלָּם בָּאוּ, חוּץ מִדָּנִי.".normalize()).candidates[0].entry.id).toBe("khuts-except");
+  expect(outside("פְּתוּחָה כָּל יוֹם חוּץ מִשַּׁבָּת.".normalize()).candidates[0].entry.id).toBe("khuts-except");
+  expect(outside("מְדִינִיּוּת חוּץ מֵהֶעָבָר.".normalize()).sure).toBe(false);
+});
