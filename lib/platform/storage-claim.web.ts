@@ -19,6 +19,7 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
         resolve();
         return new Promise(() => undefined);
       })
-      .catch(reject);
+      .catch(reject)
+      .finally(() => clearTimeout(timer));
   });
 }

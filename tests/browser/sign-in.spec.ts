@@ -99,6 +99,9 @@ test("a launch that fails says why, and can be tried again", async ({ page, back
   });
   await page.goto(backend.url);
   await expect(page.getByText("Storage is blocked")).toBeVisible();
+  // Past the wait after which it would blame another tab.
+  await page.waitForTimeout(1000);
+  await expect(page.getByText("Storage is blocked")).toBeVisible();
   await page.getByRole("button", { name: "Retry" }).tap();
   await expect(page.getByTestId("email")).toBeVisible();
 });
