@@ -15,8 +15,14 @@ import { PromptFace } from "./prompt-face";
 import { SessionHeading } from "./session-heading";
 import { WriteFailure } from "./write-failure";
 
-function Face({ session }: { session: ReviewSession }) {
+/** `onTurned` is called in the frame of each new face. */
+function Face({ session, onTurned }: { session: ReviewSession; onTurned: () => void }) {
   const turn = useStore(session.store, (state) => state.turn);
+  useEffect(() => {
+    // It needs the new layout, and asking for that before the frame would have it worked out twice.
+    const frame = requestAnimationFrame(onTurned);
+    return () => cancelAnimationFrame(frame);
+  }, [onTurned, turn?.id, turn?.revealed]);
   if (turn === undefined) return null;
   return turn.revealed ? <AnswerFace word={turn.word} /> : <PromptFace session={session} turn={turn} />;
 }
@@ -26,24 +32,16 @@ const CardPage = memo(function CardPage({ session }: { session: ReviewSession })
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const face = useRef<View>(null);
-  useEffect(() => {
-    // Both need the new layout, and asking for it before the frame would have it worked out twice.
-    const showFromTop = () =>
-      requestAnimationFrame(() => {
-        scroller.current?.scrollTo({ y: 0, animated: false });
-        if (face.current !== null) moveFocusTo(face.current);
-      });
-    showFromTop();
-    return session.store.subscribe(({ turn }, { turn: before }) => {
-      if (turn?.id !== before?.id || turn?.revealed !== before?.revealed) showFromTop();
-    });
-  }, [session]);
+  const showFromTop = useCallback(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    if (face.current !== null) moveFocusTo(face.current);
+  }, []);
 
   return (
     <ScrollView ref={scroller} contentContainerStyle={styles.content}>
       <SessionHeading session={session} />
       <View ref={face} testID="review-card" tabIndex={-1} style={styles.card}>
-        <Face session={session} />
+        <Face session={session} onTurned={showFromTop} />
       </View>
     </ScrollView>
   );

@@ -35,7 +35,7 @@ export const STORE_CHANGES_SCHEMA = `
   END
 `;
 
-/** One statement, so it is all or nothing, and a grade waits for one trip to the database's thread rather than six. */
+/** One statement, so it is all or nothing, and takes one trip to the database's thread. */
 export function storeChanges(sql: Sql, { rows = [], cards = [], queued = [] }: Changes): Promise<void> {
   const lists = [
     rows.map((op) => [op.table, op.rowId, op.id, op.createdAt, storedRow(op), reviewedWordOf(op)]),

@@ -22,6 +22,7 @@ export async function readRow<Table extends SyncTable>(
 }
 
 export async function readVersions(sql: Reader, rows: readonly RowAddress[]): Promise<StoredVersions> {
+  if (rows.length === 0) return new Map();
   const versions = await sql.all<RowAddress & RowVersion & { reviewedWordId: string | null }>(
     `SELECT table_name AS "table", row_id AS rowId, op_id AS id, updated_at AS createdAt,
             iif(synced_rows.json IS NULL, 'delete', 'upsert') AS op, reviewed_word_id AS reviewedWordId
